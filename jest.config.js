@@ -1,0 +1,50 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const roots = ['src', 'modules', 'dev', 'test'].map((directory) => `<rootDir>/${directory}`);
+
+// Redux Toolkit's dependencies resolve to ES modules under the react-native export condition.
+const transformIgnorePatterns = iosPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(immer|react-redux|'),
+);
+
+/** `*.test.tsx` files render screens and run once per phone platform. */
+function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots,
+    testMatch: ['**/*.test.tsx'],
+    moduleNameMapper,
+    transformIgnorePatterns,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      roots,
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/native-renderer/'],
+      moduleNameMapper,
+      // Lookups of globals in Jest's sandbox are slow enough to dominate per-sample loops.
+      sandboxInjectedGlobals: ['Math', 'Float32Array'],
+      transform: {
+        '\\.ts$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+          },
+        ],
+      },
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};

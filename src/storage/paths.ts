@@ -1,0 +1,21 @@
+// Layout of the document directory.
+
+export const AUDIO_DIRECTORY = 'audio';
+
+/**
+ * Holds one descriptor per recording whose clips are not saved yet. A descriptor refers to every
+ * audio file whose id starts with the recording's id.
+ */
+export const RECORDING_DIRECTORY = 'recordings';
+
+export function getAudioPath(audioFileId: string): string {
+  return `${AUDIO_DIRECTORY}/${audioFileId}.wav`;
+}
+
+export function getPeaksPath(audioFileId: string): string {
+  return `${AUDIO_DIRECTORY}/${audioFileId}.peaks`;
+}
+
+export function getRecordingDescriptorPath(recordingId: string): string {
+  return `${RECORDING_DIRECTORY}/${recordingId}.jsonl`;
+}
