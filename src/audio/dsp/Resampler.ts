@@ -1,0 +1,101 @@
+/** Filter length in frames of the lower of the two rates. */
+const BASE_TAP_COUNT = 32;
+/** Fractional positions per frame of the lower rate. Rounding to them is 80 dB down at 10 kHz. */
+const BASE_PHASE_COUNT = 4096;
+/** Center of the transition band, relative to the lower Nyquist limit, at which the band ends. */
+const CUTOFF = 0.85;
+const WINDOW_SHAPE = 7.5;
+const TAPS_PER_ITERATION = 8;
+
+/** Converts a mono stream with a windowed-sinc filter. Output frame n is the input at n / ratio. */
+export class Resampler {
+  /** Input frames that contribute to one output frame. */
+  readonly tapCount: number;
+  private readonly ratio: number;
+  private readonly bandwidth: number;
+  private readonly phaseCount: number;
+  /** By phase, computed on first use: a ratio of small integers needs only a few. */
+  private readonly kernels: (number[] | undefined)[];
+  /** The input that later output frames depend on. */
+  private history: Float32Array;
+  private historyStartFrame: number;
+  private outputFrameCount = 0;
+
+  /** `ratio` is output frames per input frame. */
+  constructor(ratio: number) {
+    if (!(ratio > 0 && ratio < Infinity)) {
+      throw new RangeError(`ratio must be positive and finite, got ${ratio}`);
+    }
+    this.ratio = ratio;
+    this.bandwidth = Math.min(1, ratio);
+    this.tapCount =
+      Math.ceil(BASE_TAP_COUNT / this.bandwidth / TAPS_PER_ITERATION) * TAPS_PER_ITERATION;
+    this.phaseCount = Math.ceil(BASE_PHASE_COUNT * this.bandwidth);
+    this.kernels = new Array(this.phaseCount + 1).fill(undefined);
+    this.history = new Float32Array(this.tapCount / 2);
+    this.historyStartFrame = -this.history.length;
+  }
+
+  /** Returns the output frames that are complete so far. At ratio 1 that is `samples` itself. */
+  process(samples: Float32Array): Float32Array {
+    if (this.ratio === 1) return samples;
+    const input = new Float32Array(this.history.length + samples.length);
+    input.set(this.history);
+    input.set(samples, this.history.length);
+
+    const inputEndFrame = this.historyStartFrame + input.length;
+    const outputEndFrame = Math.ceil((inputEndFrame - this.tapCount / 2) * this.ratio - 1e-6);
+    const output = new Float32Array(Math.max(0, outputEndFrame - this.outputFrameCount));
+    this.convolve(input, output);
+    this.outputFrameCount += output.length;
+
+    this.history = input.subarray(Math.max(0, input.length - this.tapCount));
+    this.historyStartFrame = inputEndFrame - this.history.length;
+    return output;
+  }
+
+  /** Ends the stream, whose total length is then the input's length times `ratio`, rounded up. */
+  flush(): Float32Array {
+    return this.process(new Float32Array(this.ratio === 1 ? 0 : this.tapCount / 2));
+  }
+
+  private convolve(input: Float32Array, output: Float32Array): void {
+    const { ratio, tapCount, phaseCount, kernels, outputFrameCount } = this;
+    const firstTapOffset = 1 - tapCount / 2 - this.historyStartFrame;
+    const frameCount = output.length;
+    for (let frame = 0; frame < frameCount; frame++) {
+      const position = (outputFrameCount + frame) / ratio;
+      const inputFrame = Math.floor(position);
+      const phase = ((position - inputFrame) * phaseCount + 0.5) | 0;
+      const kernel = (kernels[phase] ??= this.createKernel(phase / phaseCount));
+      let sum = 0;
+      for (let tap = 0, i = inputFrame + firstTapOffset; tap < tapCount; tap += 8, i += 8) {
+        sum +=
+          input[i] * kernel[tap] +
+          input[i + 1] * kernel[tap + 1] +
+          input[i + 2] * kernel[tap + 2] +
+          input[i + 3] * kernel[tap + 3] +
+          input[i + 4] * kernel[tap + 4] +
+          input[i + 5] * kernel[tap + 5] +
+          input[i + 6] * kernel[tap + 6] +
+          input[i + 7] * kernel[tap + 7];
+      }
+      output[frame] = sum;
+    }
+  }
+
+  /** A sinc under an exponential-of-semicircle window, which is close to a Kaiser window. */
+  private createKernel(fraction: number): number[] {
+    const halfTapCount = this.tapCount / 2;
+    const cutoff = CUTOFF * this.bandwidth;
+    const kernel: number[] = [];
+    for (let tap = 0; tap < this.tapCount; tap++) {
+      const distance = tap + 1 - halfTapCount - fraction;
+      const angle = Math.PI * cutoff * distance;
+      const semicircle = Math.sqrt(1 - (distance / halfTapCount) ** 2);
+      const window = Math.exp(WINDOW_SHAPE * (semicircle - 1));
+      kernel.push(cutoff * window * (angle === 0 ? 1 : Math.sin(angle) / angle));
+    }
+    return kernel;
+  }
+}

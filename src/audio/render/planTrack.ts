@@ -1,0 +1,96 @@
+import type { AudioFile, Clip, Song } from '@/song/model';
+import {
+  convertBeatsToFrames,
+  convertSecondsToBeats,
+  type FrameRange,
+  getClipEndBeat,
+} from '@/song/timing';
+
+import { getFileFrameCount } from '../wav/storedWav';
+
+/** Rounding beats to frames moves each side of a joint by up to one frame. */
+const CONTINUITY_TOLERANCE_FRAME_COUNT = 2;
+
+/** A clip on the timeline at the natural rate, cut to the plan's range. */
+export interface PlannedClip extends FrameRange {
+  clip: Clip;
+  file: AudioFile;
+}
+
+export interface TrackPlan {
+  channelCount: 1 | 2;
+  baseTempoBpm: number;
+  /** Treated as a cycle: its first frame follows its last. */
+  range: FrameRange;
+  clips: PlannedClip[];
+}
+
+/**
+ * Converts `clips`, which may lie on several tracks, to frames. Everything else is decided per
+ * block, so that planning a long song does not delay playback.
+ */
+export function planTrack(song: Song, clips: readonly Clip[], range: FrameRange): TrackPlan {
+  const { baseTempoBpm, audioFiles } = song;
+  const plan: TrackPlan = { channelCount: 1, baseTempoBpm, range, clips: [] };
+  for (const clip of clips) {
+    const clipStartFrame = convertBeatsToFrames(clip.startBeat, baseTempoBpm);
+    const clipEndFrame = convertBeatsToFrames(getClipEndBeat(clip, baseTempoBpm), baseTempoBpm);
+    const startFrame = Math.max(range.startFrame, clipStartFrame);
+    const endFrame = Math.min(range.endFrame, clipEndFrame);
+    if (startFrame >= endFrame) continue;
+    const file = audioFiles[clip.audioFileId];
+    if (file.channels === 2) plan.channelCount = 2;
+    plan.clips.push({ clip, file, startFrame, endFrame });
+  }
+  return plan;
+}
+
+export function findOverlappingClips(
+  clips: PlannedClip[],
+  startFrame: number,
+  endFrame: number,
+): PlannedClip[] {
+  return clips.filter((clip) => clip.startFrame < endFrame && clip.endFrame > startFrame);
+}
+
+/**
+ * The frame of the file that sounds at timeline frame `frame`. It is counted from where the file's
+ * start falls on the timeline, which trimming and splitting do not move.
+ */
+export function getSourceFrame({ baseTempoBpm }: TrackPlan, clip: Clip, frame: number): number {
+  const offsetBeats = convertSecondsToBeats(clip.offsetSec, baseTempoBpm);
+  if (!clip.reversed) {
+    return frame - convertBeatsToFrames(clip.startBeat - offsetBeats, baseTempoBpm);
+  }
+  const fileStartBeat = getClipEndBeat(clip, baseTempoBpm) + offsetBeats;
+  return convertBeatsToFrames(fileStartBeat, baseTempoBpm) - 1 - frame;
+}
+
+/** True when `later` starts where `earlier` ends and plays on through the same audio. */
+function isContinuation(plan: TrackPlan, earlier: PlannedClip, later: PlannedClip): boolean {
+  const jointFrame =
+    earlier.endFrame === plan.range.endFrame ? plan.range.startFrame : earlier.endFrame;
+  if (
+    later.startFrame !== jointFrame ||
+    later.file !== earlier.file ||
+    later.clip.trackId !== earlier.clip.trackId ||
+    later.clip.reversed !== earlier.clip.reversed ||
+    later.clip.gain !== earlier.clip.gain
+  ) {
+    return false;
+  }
+  const jump = Math.abs(
+    getSourceFrame(plan, later.clip, later.startFrame) -
+      getSourceFrame(plan, earlier.clip, earlier.endFrame),
+  );
+  const wrappedJump = later.file.cyclic ? Math.abs(jump - getFileFrameCount(later.file)) : jump;
+  return Math.min(jump, wrappedJump) <= CONTINUITY_TOLERANCE_FRAME_COUNT;
+}
+
+export function needsFadeIn(plan: TrackPlan, clip: PlannedClip): boolean {
+  return !plan.clips.some((earlier) => isContinuation(plan, earlier, clip));
+}
+
+export function needsFadeOut(plan: TrackPlan, clip: PlannedClip): boolean {
+  return !plan.clips.some((later) => isContinuation(plan, clip, later));
+}

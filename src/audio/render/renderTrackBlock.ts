@@ -1,0 +1,127 @@
+import type { AudioFile } from '@/song/model';
+
+import type { PcmBlock } from '../device/AudioDevice';
+import { type MixSource, mixSources } from '../dsp/mixSources';
+import { createSilentBlock } from '../dsp/pcmBlock';
+import type { AudioFileReader } from '../wav/AudioFileReader';
+import { getFileFrameCount } from '../wav/storedWav';
+import {
+  findOverlappingClips,
+  getSourceFrame,
+  needsFadeIn,
+  needsFadeOut,
+  type PlannedClip,
+  type TrackPlan,
+} from './planTrack';
+
+export const EDGE_FADE_FRAME_COUNT = 120;
+
+/** Rounding can make a clip one frame longer than its file. That frame repeats the file's edge. */
+function readSourceFrames(
+  file: AudioFile,
+  startFrame: number,
+  frameCount: number,
+  reader: AudioFileReader,
+): PcmBlock {
+  const block = reader.readFrames(file, startFrame, frameCount);
+  const repeatFrame = (index: number, edgeFrame: number): void => {
+    if (index < 0 || index >= frameCount) return;
+    const edgeBlock = reader.readFrames(file, edgeFrame, 1);
+    block.forEach((samples, channel) => samples.set(edgeBlock[channel], index));
+  };
+  const fileFrameCount = getFileFrameCount(file);
+  repeatFrame(-1 - startFrame, 0);
+  repeatFrame(fileFrameCount - startFrame, fileFrameCount - 1);
+  return block;
+}
+
+/** Ramps the frames near `edgeIndex`, a boundary between frames that may lie outside `block`. */
+function applyEdgeFade(block: PcmBlock, edgeIndex: number): void {
+  const startIndex = Math.max(0, edgeIndex - EDGE_FADE_FRAME_COUNT);
+  const endIndex = Math.min(block[0].length, edgeIndex + EDGE_FADE_FRAME_COUNT);
+  for (const samples of block) {
+    for (let index = startIndex; index < endIndex; index++) {
+      samples[index] *= Math.abs(index + 0.5 - edgeIndex) / EDGE_FADE_FRAME_COUNT;
+    }
+  }
+}
+
+/** Frames that lie within `planned`, in playing order and with its fades, but without its gain. */
+function readClipFrames(
+  plan: TrackPlan,
+  planned: PlannedClip,
+  startFrame: number,
+  frameCount: number,
+  reader: AudioFileReader,
+): PcmBlock {
+  const { clip, file } = planned;
+  const endFrame = startFrame + frameCount;
+  const sourceFrame = getSourceFrame(plan, clip, clip.reversed ? endFrame - 1 : startFrame);
+  const block = readSourceFrames(file, sourceFrame, frameCount, reader);
+  if (clip.reversed) block.forEach((samples) => samples.reverse());
+  if (startFrame < planned.startFrame + EDGE_FADE_FRAME_COUNT && needsFadeIn(plan, planned)) {
+    applyEdgeFade(block, planned.startFrame - startFrame);
+  }
+  if (endFrame > planned.endFrame - EDGE_FADE_FRAME_COUNT && needsFadeOut(plan, planned)) {
+    applyEdgeFade(block, planned.endFrame - startFrame);
+  }
+  return block;
+}
+
+/** Sums `clips`, each of which covers all of the frames. */
+function renderSpan(
+  plan: TrackPlan,
+  clips: PlannedClip[],
+  startFrame: number,
+  frameCount: number,
+  reader: AudioFileReader,
+): PcmBlock {
+  const monoSources: MixSource[] = [];
+  const stereoSources: MixSource[][] = [[], []];
+  for (const planned of clips) {
+    const { gain } = planned.clip;
+    const block = readClipFrames(plan, planned, startFrame, frameCount, reader);
+    if (block.length === 1) monoSources.push({ samples: block[0], gain });
+    else block.forEach((samples, channel) => stereoSources[channel].push({ samples, gain }));
+  }
+  const monoSum = mixSources(monoSources, frameCount);
+  if (plan.channelCount === 1) return [monoSum];
+  const centerSources = monoSources.length > 0 ? [{ samples: monoSum, gain: 1 }] : [];
+  return stereoSources.map((sources) => mixSources([...centerSources, ...sources], frameCount));
+}
+
+/** The first start or end of a clip after `frame`, or `endFrame` if that comes first. */
+function findNextEdgeFrame(clips: PlannedClip[], frame: number, endFrame: number): number {
+  let edgeFrame = endFrame;
+  for (const clip of clips) {
+    if (clip.startFrame > frame) edgeFrame = Math.min(edgeFrame, clip.startFrame);
+    else if (clip.endFrame > frame) edgeFrame = Math.min(edgeFrame, clip.endFrame);
+  }
+  return edgeFrame;
+}
+
+/**
+ * Renders timeline frames at the natural rate into new arrays. Frames outside the plan's range are
+ * silent, and the samples do not depend on how a range is divided into blocks.
+ */
+export function renderTrackBlock(
+  plan: TrackPlan,
+  startFrame: number,
+  frameCount: number,
+  reader: AudioFileReader,
+): PcmBlock {
+  const endFrame = startFrame + frameCount;
+  const clips = findOverlappingClips(plan.clips, startFrame, endFrame);
+  let output: PcmBlock | undefined;
+  let spanStartFrame = startFrame;
+  do {
+    const spanEndFrame = findNextEdgeFrame(clips, spanStartFrame, endFrame);
+    const spanClips = findOverlappingClips(clips, spanStartFrame, spanEndFrame);
+    const span = renderSpan(plan, spanClips, spanStartFrame, spanEndFrame - spanStartFrame, reader);
+    if (span[0].length === frameCount) return span;
+    output ??= createSilentBlock(plan.channelCount, frameCount);
+    output.forEach((samples, channel) => samples.set(span[channel], spanStartFrame - startFrame));
+    spanStartFrame = spanEndFrame;
+  } while (spanStartFrame < endFrame);
+  return output;
+}

@@ -1,0 +1,63 @@
+/** A slice ends with the first step that passes this time. Steps are sized to take under 3 ms. */
+const SLICE_BUDGET_MS = 4;
+
+export interface JobOptions {
+  signal?: AbortSignal;
+  /** `fraction` never decreases, and is 1 when the job has succeeded. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** Work is counted in a unit of the job's choice, such as frames or bytes. */
+export interface Job {
+  /** Announces work. Work that is added later slows the progress instead of moving it back. */
+  addWork(unitCount: number): void;
+  /**
+   * Awaited after each step. Reports progress, yields to the event loop at the end of a slice,
+   * and rejects with `JobCancelledError` once the signal is aborted.
+   */
+  completeWork(unitCount: number): Promise<void>;
+}
+
+export class JobCancelledError extends Error {
+  override readonly name = 'JobCancelledError';
+
+  constructor() {
+    super('The job was cancelled through its signal');
+  }
+}
+
+/** Runs `work` on the JavaScript thread in slices, between which playback and the UI run. */
+export async function runJob<Result>(
+  { signal, onProgress }: JobOptions,
+  work: (job: Job) => Promise<Result>,
+): Promise<Result> {
+  let fraction = 0;
+  let remainingUnitCount = 0;
+  let sliceStartMs = performance.now();
+
+  function throwIfCancelled(): void {
+    if (signal?.aborted) throw new JobCancelledError();
+  }
+
+  function addWork(unitCount: number): void {
+    remainingUnitCount += unitCount;
+  }
+
+  async function completeWork(unitCount: number): Promise<void> {
+    if (unitCount < remainingUnitCount) {
+      fraction += ((1 - fraction) * unitCount) / remainingUnitCount;
+      onProgress?.(fraction);
+    }
+    remainingUnitCount = Math.max(0, remainingUnitCount - unitCount);
+    if (performance.now() - sliceStartMs >= SLICE_BUDGET_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartMs = performance.now();
+    }
+    throwIfCancelled();
+  }
+
+  throwIfCancelled();
+  const result = await work({ addWork, completeWork });
+  onProgress?.(1);
+  return result;
+}
