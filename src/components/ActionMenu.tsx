@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useTheme } from '@/theme/ThemeContext';
+import { DISABLED_OPACITY, RADIUS, SPACING } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { IconName } from './icons';
+import { Sheet } from './Sheet';
+
+export interface ActionMenuItem {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  disabled?: boolean;
+  isDestructive?: boolean;
+}
+
+interface ActionMenuProps {
+  isOpen: boolean;
+  title: string;
+  items: ActionMenuItem[];
+  /** Also called before the `onPress` of a chosen item. */
+  onClose: () => void;
+}
+
+export function ActionMenu({ isOpen, title, items, onClose }: ActionMenuProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Sheet isOpen={isOpen} title={title} onClose={onClose}>
+      <View role="menu" aria-label={title} style={styles.menu}>
+        {items.map((item) => (
+          <Pressable
+            key={item.label}
+            role="menuitem"
+            aria-label={item.label}
+            disabled={item.disabled}
+            onPress={() => {
+              onClose();
+              item.onPress();
+            }}
+            style={({ pressed }) => [
+              styles.item,
+              pressed && styles.pressed,
+              item.disabled && styles.disabled,
+            ]}
+          >
+            <Icon name={item.icon} color={item.isDestructive ? colors.record : colors.accent} />
+            <AppText
+              variant="control"
+              color={item.isDestructive ? 'recordText' : 'text'}
+              style={styles.label}
+            >
+              {item.label}
+            </AppText>
+          </Pressable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  menu: { marginHorizontal: -SPACING.md },
+  item: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.tool,
+  },
+  label: { flex: 1 },
+  pressed: { backgroundColor: colors.fill },
+  disabled: { opacity: DISABLED_OPACITY },
+}));
