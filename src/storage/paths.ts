@@ -1,5 +1,7 @@
 // Layout of the document directory.
 
+export const SONG_DIRECTORY = 'songs';
+export const SETTINGS_DIRECTORY = 'settings';
 export const AUDIO_DIRECTORY = 'audio';
 
 /**
@@ -19,3 +21,8 @@ export function getPeaksPath(audioFileId: string): string {
 export function getRecordingDescriptorPath(recordingId: string): string {
   return `${RECORDING_DIRECTORY}/${recordingId}.jsonl`;
 }
+
+// Layout of the cache directory.
+
+/** Holds one directory per mixdown or backup. It is deleted at launch. */
+export const EXPORT_DIRECTORY = 'exports';

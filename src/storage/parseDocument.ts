@@ -1,0 +1,36 @@
+import * as z from 'zod';
+
+export const FORMAT_VERSION = 1;
+
+export type ParsedDocument<Content> =
+  { status: 'valid'; content: Content } | { status: 'unreadable' } | { status: 'newerVersion' };
+
+const envelopeSchema = z.object({
+  formatVersion: z.int().min(1),
+  content: z.unknown().optional(),
+});
+
+export function serializeDocument(content: unknown): string {
+  return JSON.stringify({ formatVersion: FORMAT_VERSION, content });
+}
+
+export function parseDocument<Content>(
+  text: string,
+  contentSchema: z.ZodType<Content>,
+): ParsedDocument<Content> {
+  const envelope = envelopeSchema.safeParse(parseJson(text));
+  if (!envelope.success) return { status: 'unreadable' };
+  if (envelope.data.formatVersion > FORMAT_VERSION) return { status: 'newerVersion' };
+
+  const content = contentSchema.safeParse(envelope.data.content);
+  return content.success ? { status: 'valid', content: content.data } : { status: 'unreadable' };
+}
+
+/** Returns undefined for text that is not JSON. */
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
