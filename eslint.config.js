@@ -12,7 +12,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ['build/', 'android/', 'ios/', '**/dist/', '**/.expo/'] },
+  { ignores: ['build/', 'android/', 'ios/', '**/dist/', '**/.expo/', 'dev/public/'] },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },

@@ -1,0 +1,111 @@
+:root {
+  color-scheme: light dark;
+  font-family: system-ui, Roboto, sans-serif;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: light-dark(#fff, #000);
+}
+
+/* A phone neither selects the text of controls nor highlights taps. */
+#root {
+  display: flex;
+  user-select: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+/* react-native-safe-area-context reads its insets from the padding of this element. */
+body > div[style*='safe-area-inset-top'] {
+  padding: var(--inset-top) var(--inset-side) var(--inset-bottom) !important;
+}
+
+.status-bar,
+.home-indicator,
+.preview-notice {
+  position: fixed;
+  z-index: 10000;
+  pointer-events: none;
+  text-size-adjust: 100%;
+}
+
+.status-bar {
+  inset: 0 0 auto;
+  height: var(--inset-top);
+  padding-left: 13%;
+  overflow: hidden;
+  font-size: 15px;
+  font-weight: 600;
+  line-height: var(--inset-top);
+}
+
+.status-bar::before {
+  content: '9:41';
+}
+
+.home-indicator {
+  inset: auto calc(50% - 67px) 8px;
+  height: 5px;
+  border-radius: 3px;
+  background: CanvasText;
+}
+
+.preview-notice {
+  inset: 4px 12px auto;
+  width: fit-content;
+  margin: auto;
+  padding: 8px 14px;
+  border-radius: 14px;
+  background: #3a2f00;
+  color: #ffe680;
+  font-size: 13px;
+  text-align: center;
+}
+
+.device-page {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 32px;
+  background: light-dark(#d9d9de, #2c2c2e);
+}
+
+.device-page iframe {
+  flex: none;
+  max-height: calc(100vh - 40px);
+  border: 8px solid #0b0b0c;
+  border-radius: 44px;
+  box-shadow: 0 16px 48px #0005;
+}
+
+.device-page nav {
+  display: grid;
+  gap: 2px;
+  font-size: 14px;
+}
+
+.device-page h2 {
+  margin: 16px 10px 4px;
+  font-size: 12px;
+  text-transform: uppercase;
+}
+
+.device-page a {
+  padding: 7px 10px;
+  border-radius: 8px;
+  color: inherit;
+  text-decoration: none;
+}
+
+.device-page a:hover,
+.device-page a[aria-current='true'] {
+  background: light-dark(#fff, #48484a);
+}
