@@ -9,7 +9,7 @@ const TAPS_PER_ITERATION = 8;
 
 /** Converts a mono stream with a windowed-sinc filter. Output frame n is the input at n / ratio. */
 export class Resampler {
-  /** Input frames that contribute to one output frame. */
+  /** Input frames that contribute to one output frame; 0 at ratio 1, which is not filtered. */
   readonly tapCount: number;
   private readonly ratio: number;
   private readonly bandwidth: number;
@@ -28,12 +28,17 @@ export class Resampler {
     }
     this.ratio = ratio;
     this.bandwidth = Math.min(1, ratio);
-    this.tapCount =
-      Math.ceil(BASE_TAP_COUNT / this.bandwidth / TAPS_PER_ITERATION) * TAPS_PER_ITERATION;
+    const iterationCount = Math.ceil(BASE_TAP_COUNT / this.bandwidth / TAPS_PER_ITERATION);
+    this.tapCount = ratio === 1 ? 0 : iterationCount * TAPS_PER_ITERATION;
     this.phaseCount = Math.ceil(BASE_PHASE_COUNT * this.bandwidth);
     this.kernels = new Array(this.phaseCount + 1).fill(undefined);
     this.history = new Float32Array(this.tapCount / 2);
     this.historyStartFrame = -this.history.length;
+  }
+
+  /** Before `process`: the `tapCount / 2` frames that precede the stream instead of silence. */
+  prime(precedingSamples: Float32Array): void {
+    this.history = precedingSamples;
   }
 
   /** Returns the output frames that are complete so far. At ratio 1 that is `samples` itself. */
@@ -54,9 +59,12 @@ export class Resampler {
     return output;
   }
 
-  /** Ends the stream, whose total length is then the input's length times `ratio`, rounded up. */
-  flush(): Float32Array {
-    return this.process(new Float32Array(this.ratio === 1 ? 0 : this.tapCount / 2));
+  /**
+   * Ends the stream, whose total length is then the input's length times `ratio`, rounded up.
+   * `followingSamples` are the `tapCount / 2` frames after the end.
+   */
+  flush(followingSamples: Float32Array = new Float32Array(this.tapCount / 2)): Float32Array {
+    return this.process(followingSamples);
   }
 
   private convolve(input: Float32Array, output: Float32Array): void {

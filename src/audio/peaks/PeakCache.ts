@@ -1,8 +1,7 @@
-import { runJob } from '@/jobs/runJob';
 import type { AudioFile } from '@/song/model';
 import type { FileStore } from '@/storage/FileStore';
 
-import { AudioFileReader } from '../wav/AudioFileReader';
+import { runReadingJob } from '../wav/runReadingJob';
 import { getFileFrameCount } from '../wav/storedWav';
 import { getPeakCount, loadPeaks, PeakBuilder, savePeaks } from './peaks';
 
@@ -64,22 +63,17 @@ export class PeakCache {
     this.listeners.forEach((listener) => listener());
   }
 
-  private async computePeaks(file: AudioFile): Promise<Uint8Array> {
-    const reader = new AudioFileReader(this.files);
-    const builder = new PeakBuilder();
-    const fileFrameCount = getFileFrameCount(file);
-    try {
-      await runJob({}, async (job) => {
-        for (let frame = 0; frame < fileFrameCount; frame += BLOCK_FRAME_COUNT) {
-          const frameCount = Math.min(BLOCK_FRAME_COUNT, fileFrameCount - frame);
-          builder.add(frame, reader.readFrames(file, frame, frameCount));
-          await job.completeWork(frameCount);
-        }
-      });
-    } finally {
-      reader.closeAll();
-    }
-    return builder.getPeaks();
+  private computePeaks(file: AudioFile): Promise<Uint8Array> {
+    return runReadingJob(this.files, {}, async (job, reader) => {
+      const builder = new PeakBuilder();
+      const fileFrameCount = getFileFrameCount(file);
+      for (let frame = 0; frame < fileFrameCount; frame += BLOCK_FRAME_COUNT) {
+        const frameCount = Math.min(BLOCK_FRAME_COUNT, fileFrameCount - frame);
+        builder.add(frame, reader.readFrames(file, frame, frameCount));
+        await job.completeWork(frameCount);
+      }
+      return builder.getPeaks();
+    });
   }
 
   private storeLookup(fileId: string, lookup: PeakLookup): PeakLookup {

@@ -1,4 +1,4 @@
-import type { AudioFile, Clip, Song } from '@/song/model';
+import type { AudioFile, Clip, Song, Track } from '@/song/model';
 import {
   convertBeatsToFrames,
   convertSecondsToBeats,
@@ -8,13 +8,17 @@ import {
 
 import { getFileFrameCount } from '../wav/storedWav';
 
-/** Rounding beats to frames moves each side of a joint by up to one frame. */
-const CONTINUITY_TOLERANCE_FRAME_COUNT = 2;
+/**
+ * How far a clip of whole beats can be from a file of whole frames. It is one frame, or a few after
+ * the file has been stretched to another tempo.
+ */
+export const MAX_ROUNDING_FRAME_COUNT = 4;
 
 /** A clip on the timeline at the natural rate, cut to the plan's range. */
 export interface PlannedClip extends FrameRange {
   clip: Clip;
   file: AudioFile;
+  gain: number;
 }
 
 export interface TrackPlan {
@@ -27,20 +31,27 @@ export interface TrackPlan {
 
 /**
  * Converts `clips`, which may lie on several tracks, to frames. Everything else is decided per
- * block, so that planning a long song does not delay playback.
+ * block, so that planning a long song does not delay playback. `getVolume` scales a track's clips.
  */
-export function planTrack(song: Song, clips: readonly Clip[], range: FrameRange): TrackPlan {
+export function planTrack(
+  song: Song,
+  clips: readonly Clip[],
+  range: FrameRange,
+  getVolume: (track: Track) => number = () => 1,
+): TrackPlan {
   const { baseTempoBpm, audioFiles } = song;
   const plan: TrackPlan = { channelCount: 1, baseTempoBpm, range, clips: [] };
+  const volumesByTrackId = new Map(song.tracks.map((track) => [track.id, getVolume(track)]));
   for (const clip of clips) {
+    const gain = clip.gain * (volumesByTrackId.get(clip.trackId) ?? 1);
     const clipStartFrame = convertBeatsToFrames(clip.startBeat, baseTempoBpm);
     const clipEndFrame = convertBeatsToFrames(getClipEndBeat(clip, baseTempoBpm), baseTempoBpm);
     const startFrame = Math.max(range.startFrame, clipStartFrame);
     const endFrame = Math.min(range.endFrame, clipEndFrame);
-    if (startFrame >= endFrame) continue;
+    if (startFrame >= endFrame || gain === 0) continue;
     const file = audioFiles[clip.audioFileId];
     if (file.channels === 2) plan.channelCount = 2;
-    plan.clips.push({ clip, file, startFrame, endFrame });
+    plan.clips.push({ clip, file, gain, startFrame, endFrame });
   }
   return plan;
 }
@@ -51,6 +62,17 @@ export function findOverlappingClips(
   endFrame: number,
 ): PlannedClip[] {
   return clips.filter((clip) => clip.startFrame < endFrame && clip.endFrame > startFrame);
+}
+
+/** Keeps the clips between two frames, and those that can continue one across the range's wrap. */
+export function narrowPlan(plan: TrackPlan, startFrame: number, endFrame: number): TrackPlan {
+  const { startFrame: rangeStartFrame, endFrame: rangeEndFrame } = plan.range;
+  const clips = plan.clips.filter((clip) =>
+    clip.startFrame >= endFrame
+      ? clip.endFrame === rangeEndFrame
+      : clip.endFrame > startFrame || clip.startFrame === rangeStartFrame,
+  );
+  return { ...plan, clips };
 }
 
 /**
@@ -75,7 +97,7 @@ function isContinuation(plan: TrackPlan, earlier: PlannedClip, later: PlannedCli
     later.file !== earlier.file ||
     later.clip.trackId !== earlier.clip.trackId ||
     later.clip.reversed !== earlier.clip.reversed ||
-    later.clip.gain !== earlier.clip.gain
+    later.gain !== earlier.gain
   ) {
     return false;
   }
@@ -84,7 +106,7 @@ function isContinuation(plan: TrackPlan, earlier: PlannedClip, later: PlannedCli
       getSourceFrame(plan, earlier.clip, earlier.endFrame),
   );
   const wrappedJump = later.file.cyclic ? Math.abs(jump - getFileFrameCount(later.file)) : jump;
-  return Math.min(jump, wrappedJump) <= CONTINUITY_TOLERANCE_FRAME_COUNT;
+  return Math.min(jump, wrappedJump) <= MAX_ROUNDING_FRAME_COUNT;
 }
 
 export function needsFadeIn(plan: TrackPlan, clip: PlannedClip): boolean {

@@ -8,6 +8,8 @@ import { getFileFrameCount } from '../wav/storedWav';
 import {
   findOverlappingClips,
   getSourceFrame,
+  MAX_ROUNDING_FRAME_COUNT,
+  narrowPlan,
   needsFadeIn,
   needsFadeOut,
   type PlannedClip,
@@ -16,7 +18,7 @@ import {
 
 export const EDGE_FADE_FRAME_COUNT = 120;
 
-/** Rounding can make a clip one frame longer than its file. That frame repeats the file's edge. */
+/** Rounding can make a clip slightly longer than its file. Those frames repeat the file's edge. */
 function readSourceFrames(
   file: AudioFile,
   startFrame: number,
@@ -24,14 +26,17 @@ function readSourceFrames(
   reader: AudioFileReader,
 ): PcmBlock {
   const block = reader.readFrames(file, startFrame, frameCount);
-  const repeatFrame = (index: number, edgeFrame: number): void => {
-    if (index < 0 || index >= frameCount) return;
-    const edgeBlock = reader.readFrames(file, edgeFrame, 1);
-    block.forEach((samples, channel) => samples.set(edgeBlock[channel], index));
+  const repeatFrame = (edgeFrame: number, firstRepeatFrame: number): void => {
+    const startIndex = firstRepeatFrame - startFrame;
+    const endIndex = startIndex + MAX_ROUNDING_FRAME_COUNT;
+    if (endIndex <= 0 || startIndex >= frameCount) return;
+    reader.readFrames(file, edgeFrame, 1).forEach(([sample], channel) => {
+      block[channel].fill(sample, Math.max(0, startIndex), endIndex);
+    });
   };
   const fileFrameCount = getFileFrameCount(file);
-  repeatFrame(-1 - startFrame, 0);
-  repeatFrame(fileFrameCount - startFrame, fileFrameCount - 1);
+  repeatFrame(0, -MAX_ROUNDING_FRAME_COUNT);
+  repeatFrame(fileFrameCount - 1, fileFrameCount);
   return block;
 }
 
@@ -79,7 +84,7 @@ function renderSpan(
   const monoSources: MixSource[] = [];
   const stereoSources: MixSource[][] = [[], []];
   for (const planned of clips) {
-    const { gain } = planned.clip;
+    const { gain } = planned;
     const block = readClipFrames(plan, planned, startFrame, frameCount, reader);
     if (block.length === 1) monoSources.push({ samples: block[0], gain });
     else block.forEach((samples, channel) => stereoSources[channel].push({ samples, gain }));
@@ -111,13 +116,24 @@ export function renderTrackBlock(
   reader: AudioFileReader,
 ): PcmBlock {
   const endFrame = startFrame + frameCount;
-  const clips = findOverlappingClips(plan.clips, startFrame, endFrame);
+  const nearbyPlan = narrowPlan(
+    plan,
+    startFrame - EDGE_FADE_FRAME_COUNT,
+    endFrame + EDGE_FADE_FRAME_COUNT,
+  );
+  const clips = findOverlappingClips(nearbyPlan.clips, startFrame, endFrame);
   let output: PcmBlock | undefined;
   let spanStartFrame = startFrame;
   do {
     const spanEndFrame = findNextEdgeFrame(clips, spanStartFrame, endFrame);
     const spanClips = findOverlappingClips(clips, spanStartFrame, spanEndFrame);
-    const span = renderSpan(plan, spanClips, spanStartFrame, spanEndFrame - spanStartFrame, reader);
+    const span = renderSpan(
+      nearbyPlan,
+      spanClips,
+      spanStartFrame,
+      spanEndFrame - spanStartFrame,
+      reader,
+    );
     if (span[0].length === frameCount) return span;
     output ??= createSilentBlock(plan.channelCount, frameCount);
     output.forEach((samples, channel) => samples.set(span[channel], spanStartFrame - startFrame));
