@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeContext';
-import { SPACING } from '@/theme/tokens';
+import { HEADER_HEIGHT, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { HeaderButton } from './HeaderButton';
@@ -54,7 +54,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
 
 const styles = StyleSheet.create({
   header: {
-    height: 56,
+    height: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

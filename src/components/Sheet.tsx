@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -53,9 +53,7 @@ function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
 
   useEffect(() => {
-    if (isOpen) return;
-    Keyboard.dismiss();
-    sheetRef.current?.forceClose();
+    if (!isOpen) sheetRef.current?.forceClose();
   }, [isOpen]);
 
   return (

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactElement, useContext, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, useContext, useEffect, useState } from 'react';
+import { Keyboard, TextInput, type TextInputProps, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/ThemeContext';
@@ -8,6 +8,7 @@ import { RADIUS, SPACING, TYPE } from '@/theme/tokens';
 
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { FieldError } from './FieldError';
+import { IsOverlayOpenContext } from './overlay/useOpenProgress';
 import { IsInSheetContext } from './sheetContext';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -28,6 +29,11 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const isOverlayClosing = !useContext(IsOverlayOpenContext);
+
+  useEffect(() => {
+    if (isFocused && isOverlayClosing) Keyboard.dismiss();
+  }, [isFocused, isOverlayClosing]);
 
   return (
     <View style={styles.field}>

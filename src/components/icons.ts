@@ -49,6 +49,8 @@ export const SYMBOL_ICONS = {
   undo: ['arrow.uturn.backward', 'undo'],
   warning: ['exclamationmark.triangle', 'warning'],
   waveform: ['waveform', 'graphic_eq'],
+  zoomIn: ['plus.magnifyingglass', 'zoom_in'],
+  zoomOut: ['minus.magnifyingglass', 'zoom_out'],
 } as const satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 /** Paths in a 24 x 24 box, for the shapes that Android's outline symbol font lacks. */

@@ -5,6 +5,8 @@
 export const LIGHT_COLORS = {
   background: '#FFFFFF',
   editorBackground: '#FFFFFF',
+  /** The timeline's lanes. */
+  lanes: '#F9F9FB',
   sheet: '#FFFFFF',
   /** Floating buttons, bars and toasts. */
   raised: '#FFFFFF',
@@ -66,6 +68,7 @@ const DARK_TRACK_COLORS = [
 export const DARK_COLORS: Colors = {
   background: '#000000',
   editorBackground: '#1C1C1E',
+  lanes: '#151517',
   sheet: '#232326',
   raised: '#2C2C2E',
   card: '#1C1C1E',

@@ -4,6 +4,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20 } as const;
 export const RADIUS = { clip: 4, pill: 10, tool: 12, sheet: 20 } as const;
 export const DURATION_MS = { fast: 180, normal: 260 } as const;
 export const TOUCH_TARGET = 44;
+export const HEADER_HEIGHT = 56;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 

@@ -3,7 +3,8 @@ import { type SharedValue, useSharedValue, withTiming } from 'react-native-reani
 
 import { DURATION_MS } from '@/theme/tokens';
 
-export const IsOverlayOpenContext = createContext(false);
+/** False only during the exit animation of the enclosing overlay. */
+export const IsOverlayOpenContext = createContext(true);
 
 /** Animates from 0 to 1 as the enclosing overlay opens, and back as it closes. */
 export function useOpenProgress(): SharedValue<number> {

@@ -1,0 +1,74 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import type { AudioEngine } from './audio/AudioEngine';
+import { JobDialog } from './components/JobDialog';
+import { OverlayHost } from './components/overlay/OverlayHost';
+import { ToastHost } from './components/ToastHost';
+import { AppearanceProvider } from './screens/layout/AppearanceProvider';
+import { ErrorBoundary } from './screens/layout/ErrorBoundary';
+import type { Services } from './services/Services';
+import { ServicesContext, useServices } from './services/ServicesContext';
+import { EngineContext, useAppDispatch, useAppSelector } from './store/hooks';
+import { launchApp } from './store/persistence/launchApp';
+import type { AppStore } from './store/types';
+
+/** After this time the splash screen gives way to the Song List's loading state. */
+const SPLASH_TIMEOUT_MS = 800;
+
+interface AppProvidersProps {
+  services: Services;
+  store: AppStore;
+  engine: AudioEngine;
+  children: ReactNode;
+}
+
+export function AppProviders({
+  services,
+  store,
+  engine,
+  children,
+}: AppProvidersProps): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <EngineContext value={engine}>
+          <AppLauncher />
+          <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <AppearanceProvider>
+                <ErrorBoundary>
+                  <OverlayHost>
+                    {children}
+                    <JobDialog />
+                  </OverlayHost>
+                  <ToastHost />
+                </ErrorBoundary>
+              </AppearanceProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </EngineContext>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}
+
+/** Loads the library and hides the splash screen. */
+function AppLauncher(): null {
+  const dispatch = useAppDispatch();
+  const services = useServices();
+  const isLoaded = useAppSelector((state) => state.library.isLoaded);
+
+  useEffect(() => {
+    void dispatch(launchApp());
+  }, [dispatch]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => services.hideSplashScreen(), isLoaded ? 0 : SPLASH_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isLoaded, services]);
+
+  return null;
+}

@@ -1,0 +1,114 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { useServices } from '@/services/ServicesContext';
+import type { Song } from '@/song/model';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { togglePreview } from '@/store/transport/playbackThunks';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useTheme } from '@/theme/ThemeContext';
+import { SPACING, TOUCH_TARGET } from '@/theme/tokens';
+
+import { describeSong } from './describeSong';
+import { navigateToSong } from './navigateToSong';
+import { SongWaveform } from './SongWaveform';
+
+const ROW_PADDING = 14;
+
+interface SongRowProps {
+  song: Song;
+  now: Date;
+  /** True while the song is open beside the sidebar. */
+  isOpen: boolean;
+  /** False while an editor beside the sidebar has the audio. */
+  canPlay: boolean;
+  onOpenMenu: (songId: string) => void;
+}
+
+/** The play and menu buttons lie over the row instead of inside it, so screen readers reach them. */
+export const SongRow = memo(function SongRow({
+  song,
+  now,
+  isOpen,
+  canPlay,
+  onOpenMenu,
+}: SongRowProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { playHaptic } = useServices();
+  const isPlaying = useAppSelector((state) => state.transport.previewSongId === song.id);
+  const isRecovered = useAppSelector((state) => state.library.recoveredSongIds.includes(song.id));
+  const description = describeSong(song, now);
+  const hasPlayButton = canPlay && song.clips.length > 0;
+
+  return (
+    <View>
+      <Pressable
+        role="button"
+        aria-label={`${song.name}, ${description}${isRecovered ? ', Recording recovered' : ''}`}
+        aria-disabled={isOpen}
+        onPress={isOpen ? undefined : () => navigateToSong(song.id)}
+        style={({ pressed }) => [styles.row, (pressed || isOpen) && styles.highlighted]}
+      >
+        <View style={styles.titles}>
+          <AppText variant="row" numberOfLines={2}>
+            {song.name}
+          </AppText>
+          <AppText variant="subtitle" color="secondaryText">
+            {description}
+          </AppText>
+          {isRecovered && (
+            <View style={styles.badge}>
+              <Icon name="keepLast" size={16} color={colors.accentText} />
+              <AppText variant="footnote" color="accentText" style={styles.badgeLabel}>
+                Recording recovered
+              </AppText>
+            </View>
+          )}
+        </View>
+        <SongWaveform song={song} isPlaying={isPlaying} hasPlayButton={hasPlayButton} />
+      </Pressable>
+      {hasPlayButton && (
+        <IconButton
+          icon={isPlaying ? 'stop' : 'play'}
+          label={`${isPlaying ? 'Stop' : 'Play'} ${song.name}`}
+          color={colors.text}
+          onPress={() => {
+            playHaptic('light');
+            void dispatch(togglePreview(song.id));
+          }}
+          style={styles.playButton}
+        />
+      )}
+      <IconButton
+        icon="more"
+        label={`Options for ${song.name}`}
+        onPress={() => onOpenMenu(song.id)}
+        style={styles.menuButton}
+      />
+      <View style={styles.separator} />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: ROW_PADDING },
+  highlighted: { backgroundColor: colors.fill },
+  titles: { gap: 2, marginRight: TOUCH_TARGET - SPACING.sm },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: 2 },
+  badgeLabel: { flexShrink: 1, fontWeight: '500' },
+  playButton: { position: 'absolute', left: SPACING.lg, bottom: ROW_PADDING },
+  menuButton: { position: 'absolute', right: 6, top: SPACING.md },
+  separator: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: 0,
+    bottom: 0,
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: colors.separator,
+  },
+}));
