@@ -3,7 +3,7 @@ import { Zip, ZipPassThrough } from 'fflate';
 import type { FileHandle, FileStore } from './FileStore';
 
 /** The CRC-32 of this many bytes takes about 2 ms on Hermes. */
-export const ZIP_CHUNK_BYTE_COUNT = 32 * 1024;
+const CHUNK_BYTE_COUNT = 32 * 1024;
 
 /** Streams uncompressed entries into a new zip file, one entry at a time. */
 export class ZipWriter {
@@ -40,6 +40,22 @@ export class ZipWriter {
     );
   }
 
+  /** `readBytes` returns a range of the content. Yields the byte count of each copied chunk. */
+  *addEntry(
+    entryName: string,
+    entryByteCount: number,
+    readBytes: (byteOffset: number, byteCount: number) => Uint8Array,
+  ): Generator<number, void> {
+    const entry = new ZipPassThrough(entryName);
+    this.zip.add(entry);
+    for (let byteOffset = 0; byteOffset < entryByteCount; byteOffset += CHUNK_BYTE_COUNT) {
+      const chunk = readBytes(byteOffset, Math.min(CHUNK_BYTE_COUNT, entryByteCount - byteOffset));
+      entry.push(chunk);
+      yield chunk.length;
+    }
+    entry.push(new Uint8Array(0), true);
+  }
+
   /** Writes the central directory and closes the file. */
   finish(): void {
     this.zip.end();
@@ -51,20 +67,5 @@ export class ZipWriter {
     if (this.isClosed) return;
     this.isClosed = true;
     this.handle.close();
-  }
-
-  private *addEntry(
-    entryName: string,
-    entryByteCount: number,
-    readBytes: (byteOffset: number, byteCount: number) => Uint8Array,
-  ): Generator<number, void> {
-    const entry = new ZipPassThrough(entryName);
-    this.zip.add(entry);
-    for (let byteOffset = 0; byteOffset < entryByteCount; byteOffset += ZIP_CHUNK_BYTE_COUNT) {
-      const chunk = readBytes(byteOffset, ZIP_CHUNK_BYTE_COUNT);
-      entry.push(chunk);
-      yield chunk.length;
-    }
-    entry.push(new Uint8Array(0), true);
   }
 }

@@ -1,0 +1,44 @@
+// Steps that hand a file to the system or take one from it.
+
+import type { PickedFile } from '@/services/Services';
+
+import { showNotice } from '../notices/noticeSlice';
+import type { AppThunk } from '../types';
+
+/** Tells the user if the share sheet does not open. The file stays in the cache either way. */
+export function shareCacheFile(cachePath: string, mimeType: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      if (await services.isSharingAvailable()) {
+        await services.shareFile(cachePath, mimeType);
+      } else {
+        const message = 'Sharing isn’t available on this device. The file is in the app’s cache.';
+        dispatch(showNotice({ message }));
+      }
+    } catch {
+      dispatch(showNotice({ message: 'Couldn’t open the share sheet. Try again.', tone: 'error' }));
+    }
+  };
+}
+
+/** Resolves to null if the user cancels, or after a notice if the file cannot be copied. */
+export function pickCacheFile(kind: 'audio' | 'backup'): AppThunk<Promise<PickedFile | null>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      return await services.pickFile(kind);
+    } catch {
+      dispatch(showNotice({ message: 'Couldn’t open that file. Try again.', tone: 'error' }));
+      return null;
+    }
+  };
+}
+
+export function discardCacheFile(cachePath: string): AppThunk {
+  return (_dispatch, _getState, { services }) => {
+    try {
+      services.cacheFiles.delete(cachePath);
+    } catch {
+      // The system clears the cache when storage is low.
+    }
+  };
+}
