@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import type { IconName } from '@/components/icons';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useTheme } from '@/theme/ThemeContext';
+import { DURATION_MS, PRESSED_OPACITY, RADIUS, SPACING, TOUCH_TARGET } from '@/theme/tokens';
+
+const MAX_CARD_FONT_SCALE = 1.3;
+
+interface NoticeCardProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+}
+
+/** A notice that floats over the lanes, which are too narrow for a `Banner`. */
+export function NoticeCard({
+  icon,
+  title,
+  message,
+  isError = false,
+  action,
+  onDismiss,
+}: NoticeCardProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  useAnnouncement(title);
+
+  return (
+    <Animated.View role="status" entering={FadeIn.duration(DURATION_MS.normal)} style={styles.card}>
+      <View style={styles.titleRow}>
+        <Icon name={icon} size={20} color={isError ? colors.record : colors.accent} />
+        <AppText variant="pill" maxFontSizeMultiplier={MAX_CARD_FONT_SCALE} style={styles.title}>
+          {title}
+        </AppText>
+        {onDismiss && <IconButton icon="close" label="Dismiss" onPress={onDismiss} />}
+      </View>
+      <AppText
+        variant="footnote"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={action.onPress}
+          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+        >
+          <AppText variant="pill" color="accentText" style={styles.actionLabel}>
+            {action.label}
+          </AppText>
+        </Pressable>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    width: '100%',
+    maxWidth: 340,
+    alignSelf: 'center',
+    borderRadius: 16,
+    backgroundColor: colors.raised,
+    boxShadow: colors.shadow,
+  },
+  titleRow: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+  },
+  title: { flex: 1, marginLeft: SPACING.sm, fontWeight: '600' },
+  message: { marginTop: -SPACING.xs, marginHorizontal: SPACING.md, marginBottom: SPACING.md },
+  action: {
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: SPACING.sm,
+    marginBottom: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accentTint,
+  },
+  actionLabel: { fontWeight: '600' },
+  pressed: { opacity: PRESSED_OPACITY },
+}));

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import type { Song } from '@/song/model';
+import { useAppSelector } from '@/store/hooks';
+import { selectSettings } from '@/store/settings/settingsSlice';
+import { selectEngineStatus } from '@/store/transport/transportSelectors';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { DURATION_MS, SPACING } from '@/theme/tokens';
+
+import { describeRecordingState, getRecordingHint } from './recordingMessages';
+
+/** A state that lasts only as long as the input latency ends before its hint is visible. */
+const HINT_DELAY_MS = 100;
+
+/** Shows the current hint, and announces the recording state to screen readers. */
+export function RecordingStatus({ song }: { song: Song }): ReactElement | null {
+  const styles = useStyles();
+  const status = useAppSelector(selectEngineStatus);
+  const settings = useAppSelector(selectSettings);
+
+  const stateDescription = describeRecordingState(song, status);
+  const [hasRecorded, setHasRecorded] = useState(false);
+  if (stateDescription !== null && !hasRecorded) setHasRecorded(true);
+  useAnnouncement(stateDescription ?? (hasRecorded ? 'Recording ended' : undefined));
+
+  const hint = getRecordingHint(song, status, settings);
+  if (!hint) return null;
+  return (
+    <Animated.View
+      key={hint.message}
+      entering={FadeIn.duration(DURATION_MS.fast).delay(HINT_DELAY_MS)}
+      style={styles.hint}
+    >
+      <View aria-hidden style={styles.badge}>
+        {hint.stepNumber === undefined ? (
+          <View style={styles.dot} />
+        ) : (
+          <AppText variant="toolLabel" color="onFill" style={styles.stepNumber}>
+            {hint.stepNumber}
+          </AppText>
+        )}
+      </View>
+      <AppText variant="pill" color="editorBackground" style={styles.message}>
+        {hint.message}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  hint: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    paddingRight: 14,
+    borderRadius: 19,
+    backgroundColor: colors.text,
+    boxShadow: colors.shadow,
+    pointerEvents: 'none',
+  },
+  badge: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.recordFill,
+  },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.onFill },
+  stepNumber: { fontWeight: '700' },
+  message: { flexShrink: 1 },
+}));
