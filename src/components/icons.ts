@@ -45,7 +45,7 @@ export const SYMBOL_ICONS = {
   split: ['square.split.2x1', 'vertical_split'],
   storage: ['internaldrive', 'hard_drive'],
   success: ['checkmark.circle', 'check_circle'],
-  trim: ['timeline.selection', 'width'],
+  trim: ['timeline.selection', 'arrow_range'],
   undo: ['arrow.uturn.backward', 'undo'],
   warning: ['exclamationmark.triangle', 'warning'],
   waveform: ['waveform', 'graphic_eq'],

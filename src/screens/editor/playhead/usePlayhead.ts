@@ -1,0 +1,52 @@
+import { useEffect, useMemo } from 'react';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+
+import { useAppSelector, useEngine } from '@/store/hooks';
+import { selectEngineStatus } from '@/store/transport/transportSelectors';
+
+/** The fields of `PlaybackPosition` and `InputLevel`, readable on the UI thread. */
+export interface Playhead {
+  beat: SharedValue<number>;
+  countInBeat: SharedValue<number>;
+  loopProgress: SharedValue<number | null>;
+  inputPeak: SharedValue<number>;
+  isClipping: SharedValue<boolean>;
+}
+
+/** Copies the engine's position and input level on every display frame, without a React commit. */
+export function usePlayhead(): Playhead {
+  const engine = useEngine();
+  const restingBeat = useAppSelector((state) => selectEngineStatus(state).restingBeat);
+  const isChanging = useAppSelector((state) => {
+    const status = selectEngineStatus(state);
+    return status.mode !== 'idle' || status.isInputOpen;
+  });
+
+  const beat = useSharedValue(restingBeat);
+  const countInBeat = useSharedValue(0);
+  const loopProgress = useSharedValue<number | null>(null);
+  const inputPeak = useSharedValue(0);
+  const isClipping = useSharedValue(false);
+
+  useEffect(() => {
+    let frameId = 0;
+    function copyEngineValues(): void {
+      const position = engine.getPosition();
+      const level = engine.getInputLevel();
+      beat.set(position.beat);
+      countInBeat.set(position.countInBeat);
+      loopProgress.set(position.loopProgress);
+      inputPeak.set(level.peak);
+      isClipping.set(level.isClipping);
+      if (isChanging) frameId = requestAnimationFrame(copyEngineValues);
+    }
+    copyEngineValues();
+    return () => cancelAnimationFrame(frameId);
+    // `restingBeat` repeats the copy after a seek while no frame loop runs.
+  }, [engine, isChanging, restingBeat, beat, countInBeat, loopProgress, inputPeak, isClipping]);
+
+  return useMemo(
+    () => ({ beat, countInBeat, loopProgress, inputPeak, isClipping }),
+    [beat, countInBeat, loopProgress, inputPeak, isClipping],
+  );
+}

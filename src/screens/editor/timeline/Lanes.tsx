@@ -1,0 +1,104 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { type Song, TRACK_COUNT } from '@/song/model';
+import { useAppSelector } from '@/store/hooks';
+import { selectEngineStatus } from '@/store/transport/transportSelectors';
+import { applyAlpha } from '@/theme/colors';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useTheme } from '@/theme/ThemeContext';
+
+import { ClipLayer } from './clips/ClipLayer';
+import { TitleText } from './clips/ClipTitle';
+import { RecordingLayer } from './clips/RecordingLayer';
+import { SelectionLayer } from './clips/SelectionLayer';
+import { getLayeredClips, placeClips } from './geometry/clipBoxes';
+import { CLIP_MARGIN } from './geometry/dimensions';
+import { type DrawnRange, START_PADDING } from './geometry/viewRange';
+import { useLaneGestures } from './gestures/useLaneGestures';
+import { Grid } from './grid/Grid';
+import { LoopColumn } from './loop/LoopColumn';
+import type { LoopDisplay } from './loop/useLoopDisplay';
+import { SelectionAreaView } from './SelectionAreaView';
+import { ScrolledLayer } from './viewport/ScrolledLayer';
+import type { Viewport } from './viewport/viewport';
+
+interface LanesProps {
+  song: Song;
+  viewport: Viewport;
+  range: DrawnRange;
+  loop: LoopDisplay;
+}
+
+export function Lanes({ song, viewport, range, loop }: LanesProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { laneHeight, scrollY } = viewport;
+  const { clips, tracks, baseTempoBpm } = song;
+  const placedClips = useMemo(
+    () => placeClips(clips, { tracks, baseTempoBpm }),
+    [clips, tracks, baseTempoBpm],
+  );
+  const drawnClips = useMemo(() => getLayeredClips(placedClips, range), [placedClips, range]);
+  const selectedClipIds = useAppSelector((state) => state.editor.selectedClipIds);
+  const selectedIds = useMemo(() => new Set(selectedClipIds), [selectedClipIds]);
+  const recordings = useAppSelector((state) => selectEngineStatus(state).recordings);
+  const { gesture, clipDrag, draggedPart, area } = useLaneGestures(viewport, song, placedClips);
+  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
+
+  // Clips carry the name of their track, so only a lane without one shows the name itself.
+  const occupiedTrackIds = new Set([
+    ...drawnClips.map(({ clip }) => clip.trackId),
+    ...recordings.map(({ trackId }) => trackId),
+  ]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View testID="lanes" style={styles.lanes}>
+        <Animated.View style={[{ height: TRACK_COUNT * laneHeight }, scrollStyle]}>
+          {tracks.map((track) => (
+            <View key={track.id} style={[styles.lane, { height: laneHeight }]}>
+              {!occupiedTrackIds.has(track.id) && (
+                <TitleText title={track.name} color={colors.secondaryText} />
+              )}
+            </View>
+          ))}
+          <ScrolledLayer viewport={viewport} drawnPointsPerBeat={range.pointsPerBeat}>
+            <Grid range={range} timeSignature={song.timeSignature} />
+            <ClipLayer
+              song={song}
+              clips={drawnClips}
+              selectedIds={selectedIds}
+              isDraggingSelection={draggedPart !== null}
+              range={range}
+              viewport={viewport}
+            />
+            <RecordingLayer song={song} range={range} viewport={viewport} />
+          </ScrolledLayer>
+          <LoopColumn viewport={viewport} loop={loop} />
+          <SelectionLayer
+            song={song}
+            clips={placedClips}
+            selectedIds={selectedIds}
+            clipDrag={clipDrag}
+            draggedPart={draggedPart}
+            viewport={viewport}
+          />
+          <SelectionAreaView viewport={viewport} area={area} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  lanes: { flex: 1, overflow: 'hidden', backgroundColor: colors.lanes },
+  lane: {
+    paddingTop: CLIP_MARGIN,
+    paddingLeft: START_PADDING,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: applyAlpha(colors.text, 0.09),
+  },
+}));

@@ -1,0 +1,43 @@
+import { memo, type ReactElement, useCallback } from 'react';
+
+import type { Song } from '@/song/model';
+import { getBeatsPerBar } from '@/song/timing';
+import { useAppDispatch } from '@/store/hooks';
+
+import { describeClip } from '../descriptions';
+import type { LayeredClip } from '../geometry/clipBoxes';
+import type { DrawnRange } from '../geometry/viewRange';
+import type { Viewport } from '../viewport/viewport';
+import { runClipAction } from './clipAccessibility';
+import { getClipProps } from './clipProps';
+import { ClipView } from './ClipView';
+
+interface ClipLayerProps {
+  song: Song;
+  clips: readonly LayeredClip[];
+  selectedIds: ReadonlySet<string>;
+  isDraggingSelection: boolean;
+  range: DrawnRange;
+  viewport: Viewport;
+}
+
+export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactElement[] {
+  const { song, selectedIds } = props;
+  const dispatch = useAppDispatch();
+  const handleAction = useCallback(
+    (clipId: string, actionName: string) => dispatch(runClipAction(clipId, actionName)),
+    [dispatch],
+  );
+  const beatsPerBar = getBeatsPerBar(song.timeSignature);
+
+  return props.clips.map((layered) => (
+    <ClipView
+      key={layered.clip.id}
+      {...getClipProps(layered, song, props.range, props.viewport)}
+      accessibleName={describeClip(song.tracks[layered.laneIndex].name, layered, beatsPerBar)}
+      isSelected={selectedIds.has(layered.clip.id)}
+      isDragged={props.isDraggingSelection && selectedIds.has(layered.clip.id)}
+      onAction={handleAction}
+    />
+  ));
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+
+import { CLIP_HEADER_HEIGHT } from '../geometry/dimensions';
+import { clampValue } from '../geometry/viewRange';
+import type { Viewport } from '../viewport/viewport';
+
+/** A narrower clip has no title. */
+const MIN_TITLED_WIDTH = 36;
+/** The title of a clip wider than this share of the view stays in view while the clip does. */
+const MIN_STICKY_SHARE = 0.9;
+
+interface TitleTextProps {
+  title: string;
+  color: string;
+}
+
+interface ClipTitleProps extends TitleTextProps {
+  left: number;
+  width: number;
+  pointsPerBeat: number;
+  viewport: Viewport;
+}
+
+export function TitleText({ title, color }: TitleTextProps): ReactElement {
+  return (
+    <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.title, { color }]}>
+      {title}
+    </Text>
+  );
+}
+
+function StickyTitle(props: ClipTitleProps): ReactElement {
+  const { left, width, pointsPerBeat } = props;
+  const { scrollBeat } = props.viewport;
+  const offset = useDerivedValue(() =>
+    clampValue(scrollBeat.get() * pointsPerBeat - left, 0, width),
+  );
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  return (
+    <Animated.View style={offsetStyle}>
+      <TitleText title={props.title} color={props.color} />
+    </Animated.View>
+  );
+}
+
+export function ClipTitle(props: ClipTitleProps): ReactElement | null {
+  if (props.width < MIN_TITLED_WIDTH) return null;
+  if (props.width > props.viewport.width * MIN_STICKY_SHARE) return <StickyTitle {...props} />;
+  return <TitleText title={props.title} color={props.color} />;
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: 5, fontSize: 11, lineHeight: CLIP_HEADER_HEIGHT, fontWeight: '600' },
+});

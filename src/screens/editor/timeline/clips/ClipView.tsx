@@ -1,0 +1,101 @@
+import { memo, type ReactElement } from 'react';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { useTheme } from '@/theme/ThemeContext';
+import { RADIUS } from '@/theme/tokens';
+
+import { formatClipTitle, listClipDetails } from '../descriptions';
+import { CLIP_ACTIONS, SELECTED_CLIP_ACTIONS } from './clipAccessibility';
+import { getClipColors } from './clipColors';
+import type { ClipProps } from './clipProps';
+import { ClipTitle } from './ClipTitle';
+import { ClipWaveform } from './ClipWaveform';
+import { usePeaks } from './usePeaks';
+
+interface ClipViewProps extends ClipProps {
+  accessibleName: string;
+  isSelected: boolean;
+  /** A dragged clip stays behind as a faint copy until the drag is released. */
+  isDragged: boolean;
+  onAction: (clipId: string, actionName: string) => void;
+}
+
+export const ClipView = memo(function ClipView(props: ClipViewProps): ReactElement {
+  const { clip, left, top, width, height, hiddenWidth, layerIndex, isAudible, isSelected } = props;
+  const { colors } = useTheme();
+  const peaks = usePeaks(props.file);
+  const isMissing = peaks === 'missing';
+  const details = listClipDetails(clip, { layerIndex, isMissing, isAudible });
+  const clipColors = getClipColors(colors, props.laneIndex, { isAudible, isMissing });
+  const isUpperLayer = layerIndex > 0;
+
+  return (
+    <View
+      accessible
+      role="checkbox"
+      aria-label={props.accessibleName}
+      aria-checked={isSelected}
+      accessibilityHint={details.join(', ')}
+      accessibilityActions={isSelected ? SELECTED_CLIP_ACTIONS : CLIP_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
+        props.onAction(clip.id, nativeEvent.actionName)
+      }
+      style={[
+        styles.clip,
+        { left, top, width, height },
+        { backgroundColor: isUpperLayer ? colors.lanes : clipColors.body },
+        props.isDragged && styles.dragged,
+      ]}
+    >
+      {isUpperLayer && (
+        <View
+          style={[
+            styles.layer,
+            { backgroundColor: clipColors.body, borderColor: clipColors.stroke },
+          ]}
+        />
+      )}
+      {isMissing && (
+        <View style={[styles.missing, { borderColor: colors.record }]}>
+          <Icon name="warning" size={18} color={colors.recordText} />
+        </View>
+      )}
+      {typeof peaks !== 'string' && (
+        <ClipWaveform
+          peaks={peaks}
+          span={clip}
+          secondsPerPoint={props.secondsPerPoint}
+          clipHeight={height}
+          color={clipColors.stroke}
+          startX={hiddenWidth}
+          endX={hiddenWidth + width}
+          originX={-hiddenWidth}
+        />
+      )}
+      <ClipTitle
+        title={formatClipTitle(props.trackName, details)}
+        color={clipColors.title}
+        left={left}
+        width={width}
+        pointsPerBeat={props.pointsPerBeat}
+        viewport={props.viewport}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  clip: { position: 'absolute', borderRadius: RADIUS.clip, overflow: 'hidden' },
+  dragged: { opacity: 0.35 },
+  layer: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.clip, borderTopWidth: 1 },
+  missing: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: 10,
+    borderRadius: RADIUS.clip,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+  },
+});

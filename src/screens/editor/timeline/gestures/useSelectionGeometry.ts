@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+
+import { getMoveLimits, getTrimLimits } from '@/song/clipLimits';
+import type { Song } from '@/song/model';
+import { selectSelectedClips } from '@/store/editor/editorSelectors';
+import { useAppSelector } from '@/store/hooks';
+
+import { type ClipBox, placeClips } from '../geometry/clipBoxes';
+import type { SelectionLimits } from '../geometry/dragPreviews';
+
+export interface SelectionGeometry {
+  boxes: ClipBox[];
+  limits: SelectionLimits;
+}
+
+/** What the UI thread needs to start and preview a drag of the selection; null without one. */
+export function useSelectionGeometry(song: Song): SharedValue<SelectionGeometry | null> {
+  const clips = useAppSelector(selectSelectedClips);
+  const geometry = useSharedValue<SelectionGeometry | null>(null);
+  useEffect(() => {
+    if (clips.length === 0) {
+      geometry.set(null);
+      return;
+    }
+    geometry.set({
+      boxes: placeClips(clips, song).map(({ laneIndex, startBeat, endBeat }) => ({
+        laneIndex,
+        startBeat,
+        endBeat,
+      })),
+      limits: {
+        move: getMoveLimits(song, clips),
+        start: getTrimLimits(song, clips, 'start'),
+        end: getTrimLimits(song, clips, 'end'),
+      },
+    });
+  }, [clips, song, geometry]);
+  return geometry;
+}
