@@ -1,13 +1,9 @@
 import type { Job, JobOptions } from '@/jobs/runJob';
 import { UserFacingError } from '@/jobs/UserFacingError';
+import { getTrackClips } from '@/song/clips';
 import { getTrackGain } from '@/song/mixing';
 import type { Clip, Song, Track } from '@/song/model';
-import {
-  type BeatRange,
-  convertBeatRangeToFrames,
-  convertBeatsToSeconds,
-  getClipsBeatRange,
-} from '@/song/timing';
+import { convertBeatsToFrames, getSongEndBeat, getSongLengthSec } from '@/song/timing';
 import { createSafeFileName } from '@/storage/fileNames';
 import type { FileStore } from '@/storage/FileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
@@ -44,31 +40,30 @@ interface MixPart {
   clips: Clip[];
 }
 
-function getScopeClips(scope: MixScope): Clip[] {
-  if (scope.kind !== 'selection') return scope.song.clips;
+/** A selection is moved to beat 0, so that a loop has the same frame count wherever it lies. */
+function getScopeSong(scope: MixScope): Song {
+  const { song } = scope;
+  if (scope.kind !== 'selection') return song;
   const clipIds = new Set(scope.clipIds);
-  return scope.song.clips.filter((clip) => clipIds.has(clip.id));
-}
-
-function getScopeBeatRange({ song, kind }: MixScope, clips: Clip[]): BeatRange {
-  if (clips.length === 0) return { startBeat: 0, endBeat: 0 };
-  const beatRange = getClipsBeatRange(clips, song.baseTempoBpm);
-  return kind === 'selection' ? beatRange : { ...beatRange, startBeat: 0 };
+  const clips = song.clips.filter((clip) => clipIds.has(clip.id));
+  const firstBeat = clips.reduce((beat, clip) => Math.min(beat, clip.startBeat), Infinity);
+  return {
+    ...song,
+    clips: clips.map((clip) => ({ ...clip, startBeat: clip.startBeat - firstBeat })),
+  };
 }
 
 /** 0 when the scope has no clips. */
 export function getMixDurationSec(scope: MixScope): number {
-  const { startBeat, endBeat } = getScopeBeatRange(scope, getScopeClips(scope));
-  return convertBeatsToSeconds(endBeat - startBeat, scope.song.tempoBpm);
+  return getSongLengthSec(getScopeSong(scope));
 }
 
-function listParts({ song, kind }: MixScope, clips: Clip[]): MixPart[] {
-  if (kind !== 'tracks') return [{ name: song.name, clips }];
+function listStems(song: Song): MixPart[] {
   return song.tracks
     .map((track) => ({
       // The number keeps the stems in order, and apart when their tracks have the same name.
       name: `${track.index + 1} ${track.name}`,
-      clips: clips.filter((clip) => clip.trackId === track.id),
+      clips: getTrackClips(song, track.id),
     }))
     .filter((part) => part.clips.length > 0);
 }
@@ -114,29 +109,28 @@ export function renderMix(
   format: MixFormat,
   options: JobOptions,
 ): Promise<MixResult> {
-  const { song, kind } = scope;
+  const { kind } = scope;
+  const song = getScopeSong(scope);
   const { cacheFiles } = context;
   const { mimeType, bytesPerFrame } = MIX_FORMATS[format];
   const getVolume = (track: Track): number =>
     kind === 'song' ? getTrackGain(track, song.tracks) : track.volume;
 
   return runReadingJob(context.documentFiles, options, async (job, reader) => {
-    const clips = getScopeClips(scope);
-    const beatRange = getScopeBeatRange(scope, clips);
-    const range = convertBeatRangeToFrames(beatRange, song.baseTempoBpm);
-    const sourceFrameCount = range.endFrame - range.startFrame;
+    const endBeat = getSongEndBeat(song);
+    const sourceFrameCount = convertBeatsToFrames(endBeat, song.baseTempoBpm);
     if (sourceFrameCount === 0) {
       throw new UserFacingError(`Scope "${kind}" has no frames`, 'There is nothing to mix down.');
     }
-    const outputRange = convertBeatRangeToFrames(beatRange, song.tempoBpm);
-    const ratio = Math.max(1, outputRange.endFrame - outputRange.startFrame) / sourceFrameCount;
+    const ratio = Math.max(1, convertBeatsToFrames(endBeat, song.tempoBpm)) / sourceFrameCount;
     const partByteCount = sourceFrameCount * ratio * bytesPerFrame;
-    const parts = listParts(scope, clips);
+    const parts = kind === 'tracks' ? listStems(song) : [{ name: song.name, clips: song.clips }];
     assertOutputFits(cacheFiles, partByteCount, parts.length);
 
     const directoryPath = `exports/${context.createId()}`;
     const getPath = (name: string, extension: string): string =>
       `${directoryPath}/${createSafeFileName(name, extension)}`;
+    const range = { startFrame: 0, endFrame: sourceFrameCount };
     const mixFiles: MixFile[] = [];
     for (const part of parts) {
       await job.completeWork(0);

@@ -41,7 +41,7 @@ function readSourceFrames(
 }
 
 /** Ramps the frames near `edgeIndex`, a boundary between frames that may lie outside `block`. */
-function applyEdgeFade(block: PcmBlock, edgeIndex: number): void {
+export function applyEdgeFade(block: PcmBlock, edgeIndex: number): void {
   const startIndex = Math.max(0, edgeIndex - EDGE_FADE_FRAME_COUNT);
   const endIndex = Math.min(block[0].length, edgeIndex + EDGE_FADE_FRAME_COUNT);
   for (const samples of block) {

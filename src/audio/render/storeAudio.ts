@@ -1,5 +1,6 @@
 import type { Job } from '@/jobs/runJob';
 import type { AudioFile } from '@/song/model';
+import type { FileStore } from '@/storage/FileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
 import { getAudioPath, getPeaksPath } from '@/storage/paths';
 
@@ -7,6 +8,31 @@ import { PeakBuilder, savePeaks } from '../peaks/peaks';
 import { createAudioFile, getStoredByteCount, StoredWavWriter } from '../wav/storedWav';
 import type { RenderContext } from './RenderContext';
 import { type PcmSource, streamAudio } from './streamAudio';
+
+/** Returns the frame count. */
+async function writeAudioAndPeaks(
+  files: FileStore,
+  job: Job,
+  id: string,
+  source: PcmSource,
+  ratio: number,
+): Promise<number> {
+  const peakBuilder = new PeakBuilder();
+  const writer = new StoredWavWriter(files, getAudioPath(id), source.channelCount);
+  let frameCount = 0;
+  try {
+    await streamAudio(job, source, ratio, (block) => {
+      writer.writeFrames(frameCount, block);
+      peakBuilder.add(frameCount, block);
+      frameCount += block[0].length;
+    });
+    writer.finish(frameCount);
+  } finally {
+    writer.close();
+  }
+  savePeaks(files, id, peakBuilder.getPeaks());
+  return frameCount;
+}
 
 /** Writes `source`, resampled by `ratio`, as a new audio file with peaks. A failure leaves none. */
 export async function storeAudio(
@@ -18,25 +44,13 @@ export async function storeAudio(
   const files = context.documentFiles;
   assertFreeSpace(files, getStoredByteCount(source.channelCount, source.frameCount * ratio));
   job.addWork(source.frameCount);
-
   const id = context.createId();
-  const peakBuilder = new PeakBuilder();
-  let writer: StoredWavWriter | undefined;
-  let frameCount = 0;
   try {
-    writer = new StoredWavWriter(files, getAudioPath(id), source.channelCount);
-    await streamAudio(job, source, ratio, (block) => {
-      writer?.writeFrames(frameCount, block);
-      peakBuilder.add(frameCount, block);
-      frameCount += block[0].length;
-    });
-    writer.finish(frameCount);
-    savePeaks(files, id, peakBuilder.getPeaks());
+    const frameCount = await writeAudioAndPeaks(files, job, id, source, ratio);
+    return createAudioFile(id, source.channelCount, frameCount, source.isCyclic);
   } catch (error) {
-    writer?.close();
     files.delete(getAudioPath(id));
     files.delete(getPeaksPath(id));
     throw error;
   }
-  return createAudioFile(id, source.channelCount, frameCount, source.isCyclic);
 }
