@@ -7,6 +7,7 @@ import { convertBeatsToFrames, getSongEndBeat, getSongLengthSec } from '@/song/t
 import { createSafeFileName } from '@/storage/fileNames';
 import type { FileStore } from '@/storage/FileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
+import { EXPORT_DIRECTORY } from '@/storage/paths';
 import { ZipWriter } from '@/storage/ZipWriter';
 
 import { runReadingJob } from '../wav/runReadingJob';
@@ -127,7 +128,7 @@ export function renderMix(
     const parts = kind === 'tracks' ? listStems(song) : [{ name: song.name, clips: song.clips }];
     assertOutputFits(cacheFiles, partByteCount, parts.length);
 
-    const directoryPath = `exports/${context.createId()}`;
+    const directoryPath = `${EXPORT_DIRECTORY}/${context.createId()}`;
     const getPath = (name: string, extension: string): string =>
       `${directoryPath}/${createSafeFileName(name, extension)}`;
     const range = { startFrame: 0, endFrame: sourceFrameCount };

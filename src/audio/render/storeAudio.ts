@@ -1,8 +1,9 @@
 import type { Job } from '@/jobs/runJob';
 import type { AudioFile } from '@/song/model';
+import { deleteAudioFile } from '@/storage/audioFiles';
 import type { FileStore } from '@/storage/FileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
-import { getAudioPath, getPeaksPath } from '@/storage/paths';
+import { getAudioPath } from '@/storage/paths';
 
 import { PeakBuilder, savePeaks } from '../peaks/peaks';
 import { createAudioFile, getStoredByteCount, StoredWavWriter } from '../wav/storedWav';
@@ -49,8 +50,7 @@ export async function storeAudio(
     const frameCount = await writeAudioAndPeaks(files, job, id, source, ratio);
     return createAudioFile(id, source.channelCount, frameCount, source.isCyclic);
   } catch (error) {
-    files.delete(getAudioPath(id));
-    files.delete(getPeaksPath(id));
+    deleteAudioFile(files, id);
     throw error;
   }
 }
