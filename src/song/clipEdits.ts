@@ -8,22 +8,19 @@ import {
   MAX_CLIP_GAIN,
   MIN_CLIP_DURATION_SEC,
 } from './clipLimits';
-import { addClips, removeClips, replaceClips } from './clips';
-import { mergeFields } from './mergeFields';
+import { getOtherClips, updateClips } from './clips';
 import type { Clip, Song } from './model';
 import { normalizeBeat, sliceClip } from './sliceClip';
 import { convertSecondsToBeats, getClipEndBeat } from './timing';
-import { getTrack } from './tracks';
 
 export function reverseClips(song: Song, clips: readonly Clip[]): Song {
-  const reversedClips = clips.map((clip) => ({ ...clip, reversed: !clip.reversed }));
-  return replaceClips(song, reversedClips);
+  return updateClips(song, clips, (clip) => ({ ...clip, reversed: !clip.reversed }));
 }
 
-export function setClipGain(song: Song, clips: readonly Clip[], gain: number): Song {
-  const changes = { gain: clamp(gain, 0, MAX_CLIP_GAIN) };
-  const adjustedClips = clips.map((clip) => mergeFields(clip, changes));
-  return replaceClips(song, adjustedClips);
+export function setClipGain(song: Song, clips: readonly Clip[], requestedGain: number): Song {
+  const gain = clamp(requestedGain, 0, MAX_CLIP_GAIN);
+  const differingClips = clips.filter((clip) => clip.gain !== gain);
+  return updateClips(song, differingClips, (clip) => ({ ...clip, gain }));
 }
 
 /** Clamps the deltas to `getMoveLimits`. The moved clips go on top of those that they overlap. */
@@ -37,12 +34,13 @@ export function moveClips(
   const beatShift = normalizeBeat(clamp(deltaBeats, limits.minDeltaBeats, Infinity));
   const trackShift = clamp(deltaTrackIndex, limits.minDeltaTrackIndex, limits.maxDeltaTrackIndex);
   if (beatShift === 0 && trackShift === 0) return song;
+  const trackIds = song.tracks.map((track) => track.id);
   const movedClips = clips.map((clip) => ({
     ...clip,
     startBeat: normalizeBeat(clip.startBeat + beatShift),
-    trackId: song.tracks[getTrack(song, clip.trackId).index + trackShift].id,
+    trackId: trackIds[trackIds.indexOf(clip.trackId) + trackShift],
   }));
-  return addClips(removeClips(song, clips), movedClips);
+  return { ...song, clips: getOtherClips(song, clips).concat(movedClips) };
 }
 
 /** Moves `edge` of every clip by `deltaBeats`, clamped to `getTrimLimits`. */
@@ -55,12 +53,11 @@ export function trimClips(
   const limits = getTrimLimits(song, clips, edge);
   const beatShift = normalizeBeat(clamp(deltaBeats, limits.minDeltaBeats, limits.maxDeltaBeats));
   if (beatShift === 0) return song;
-  const trimmedClips = clips.map((clip) => {
+  return updateClips(song, clips, (clip) => {
     const startBeat = clip.startBeat + (edge === 'start' ? beatShift : 0);
     const endBeat = getClipEndBeat(clip, song.baseTempoBpm) + (edge === 'end' ? beatShift : 0);
     return sliceClip(clip, { startBeat, endBeat }, song.baseTempoBpm);
   });
-  return replaceClips(song, trimmedClips);
 }
 
 /** True when both parts would have the minimum duration. */
@@ -78,18 +75,13 @@ export function splitClips(
   createId: () => string,
 ): Song {
   const { baseTempoBpm } = song;
-  const splittableClips = new Set(clips.filter((clip) => canSplitClip(song, clip, beat)));
-  if (splittableClips.size === 0) return song;
-  const splitClip = (clip: Clip): Clip[] => {
+  const splittableClips = clips.filter((clip) => canSplitClip(song, clip, beat));
+  return updateClips(song, splittableClips, (clip) => {
     const earlierRange = { startBeat: clip.startBeat, endBeat: beat };
     const laterRange = { startBeat: beat, endBeat: getClipEndBeat(clip, baseTempoBpm) };
     return [
       sliceClip(clip, earlierRange, baseTempoBpm),
       { ...sliceClip(clip, laterRange, baseTempoBpm), id: createId() },
     ];
-  };
-  return {
-    ...song,
-    clips: song.clips.flatMap((clip) => (splittableClips.has(clip) ? splitClip(clip) : clip)),
-  };
+  });
 }

@@ -5,7 +5,8 @@ export function getTrackClips(song: Song, trackId: string): Clip[] {
 }
 
 /** In stacking order. Ids that the song does not have are ignored. */
-export function getClipsByIds(song: Song, clipIds: readonly string[]): Clip[] {
+export function getClipsByIds(song: Pick<Song, 'clips'>, clipIds: readonly string[]): Clip[] {
+  if (clipIds.length === 0) return [];
   const clipIdSet = new Set(clipIds);
   return song.clips.filter((clip) => clipIdSet.has(clip.id));
 }
@@ -28,14 +29,19 @@ export function addAudioFiles(song: Song, audioFiles: readonly AudioFile[]): Son
   return { ...song, audioFiles: mergedFiles };
 }
 
-/** Drops the entries of `song.audioFiles` that no clip refers to. */
-export function pruneAudioFiles(song: Song): Song {
-  const usedFiles = getClipAudioFiles(song, song.clips);
-  if (usedFiles.length === Object.keys(song.audioFiles).length) return song;
-  return addAudioFiles({ ...song, audioFiles: {} }, usedFiles);
+export function removeAudioFiles(song: Song, audioFileIds: readonly string[]): Song {
+  if (audioFileIds.length === 0) return song;
+  const audioFiles = { ...song.audioFiles };
+  for (const audioFileId of audioFileIds) delete audioFiles[audioFileId];
+  return { ...song, audioFiles };
 }
 
-/** Puts `clips` on top. `audioFiles` must include each of their files that the song lacks. */
+/** Drops the entries of `song.audioFiles` that no clip refers to. */
+export function pruneAudioFiles(song: Song): Song {
+  return addAudioFiles({ ...song, audioFiles: {} }, getClipAudioFiles(song, song.clips));
+}
+
+/** Puts `clips` on top. `audioFiles` are their files; those that the song has can be left out. */
 export function addClips(
   song: Song,
   clips: readonly Clip[],
@@ -45,17 +51,30 @@ export function addClips(
   return { ...addAudioFiles(song, audioFiles), clips: song.clips.concat(clips) };
 }
 
-/** Leaves `audioFiles` as it is; see `pruneAudioFiles`. */
-export function removeClips(song: Song, clips: readonly Clip[]): Song {
-  if (clips.length === 0) return song;
-  const removedIds = new Set(getClipIds(clips));
-  return { ...song, clips: song.clips.filter((clip) => !removedIds.has(clip.id)) };
+/** The clips of `song` other than `clips`, which are matched by reference. */
+export function getOtherClips(song: Song, clips: readonly Clip[]): Clip[] {
+  const clipSet = new Set(clips);
+  return song.clips.filter((clip) => !clipSet.has(clip));
 }
 
-/** Substitutes each of `clips` for the clip with its id, at the same stacking index. */
-export function replaceClips(song: Song, clips: readonly Clip[]): Song {
-  const clipsById = new Map(clips.map((clip) => [clip.id, clip]));
-  const updatedClips = song.clips.map((clip) => clipsById.get(clip.id) ?? clip);
-  const isUnchanged = updatedClips.every((clip, index) => clip === song.clips[index]);
-  return isUnchanged ? song : { ...song, clips: updatedClips };
+/** Also removes the files that only `clips` refer to. */
+export function removeClips(song: Song, clips: readonly Clip[]): Song {
+  const remainingClips = getOtherClips(song, clips);
+  const unusedFileIds = new Set(clips.map((clip) => clip.audioFileId));
+  for (const clip of remainingClips) unusedFileIds.delete(clip.audioFileId);
+  return removeAudioFiles({ ...song, clips: remainingClips }, [...unusedFileIds]);
+}
+
+/** Replaces each of `clips` in place with the result of `update`, which may be several clips. */
+export function updateClips(
+  song: Song,
+  clips: readonly Clip[],
+  update: (clip: Clip) => Clip | Clip[],
+): Song {
+  if (clips.length === 0) return song;
+  const clipSet = new Set(clips);
+  return {
+    ...song,
+    clips: song.clips.flatMap((clip) => (clipSet.has(clip) ? update(clip) : clip)),
+  };
 }

@@ -1,4 +1,4 @@
-import { addAudioFiles, getClipAudioFiles, pruneAudioFiles, removeClips } from './clips';
+import { addAudioFiles, getOtherClips, removeAudioFiles } from './clips';
 import { mergeFields } from './mergeFields';
 import type { AudioFile, Clip, Song, Track } from './model';
 import { updateTrack } from './tracks';
@@ -11,17 +11,12 @@ const SONG_FIELD_GROUPS = [
 ] as const;
 const TRACK_FIELD_GROUPS = [['volume'], ['muted'], ['soloed']] as const;
 
-interface IndexedClip {
-  /** Index in `Song.clips`. */
-  index: number;
-  clip: Clip;
-}
-
 /** The parts of one version of a song that another version does not have. */
 interface SongSnapshot {
-  /** In ascending order of index. */
-  clips: IndexedClip[];
-  /** The files that `clips` refer to. */
+  /** In stacking order. */
+  clips: Clip[];
+  /** The index in `Song.clips` of each of `clips`. */
+  clipIndexes: number[];
   audioFiles: AudioFile[];
   songFields: Partial<Song>;
   trackFields: { trackId: string; fields: Partial<Track> }[];
@@ -45,25 +40,36 @@ function pickDifferingFields<T>(
   return fields;
 }
 
-function findDifferingClips(song: Song, otherSong: Song): IndexedClip[] {
-  if (song.clips === otherSong.clips) return [];
-  const otherClips = new Set(otherSong.clips);
-  const differingClips: IndexedClip[] = [];
-  song.clips.forEach((clip, index) => {
-    if (!otherClips.has(clip)) differingClips.push({ index, clip });
-  });
-  return differingClips;
+function findDifferingClipIndexes(clips: Clip[], otherClips: Clip[]): number[] {
+  if (clips === otherClips) return [];
+  // Hashing is slow on Hermes, so the common start and end are skipped.
+  let startIndex = 0;
+  let endIndex = clips.length;
+  let otherEndIndex = otherClips.length;
+  while (startIndex < endIndex && clips[startIndex] === otherClips[startIndex]) startIndex++;
+  while (endIndex > startIndex && clips[endIndex - 1] === otherClips[otherEndIndex - 1]) {
+    endIndex--;
+    otherEndIndex--;
+  }
+  const otherClipSet = new Set(otherClips.slice(startIndex, otherEndIndex));
+  const clipIndexes: number[] = [];
+  for (let index = startIndex; index < endIndex; index++) {
+    if (!otherClipSet.has(clips[index])) clipIndexes.push(index);
+  }
+  return clipIndexes;
 }
 
-function omitIndexes(indexedClips: readonly IndexedClip[]): Clip[] {
-  return indexedClips.map(({ clip }) => clip);
+function findDifferingAudioFiles(song: Song, otherSong: Song): AudioFile[] {
+  if (song.audioFiles === otherSong.audioFiles) return [];
+  return Object.values(song.audioFiles).filter((file) => !otherSong.audioFiles[file.id]);
 }
 
 function createSnapshot(song: Song, otherSong: Song): SongSnapshot {
-  const clips = findDifferingClips(song, otherSong);
+  const clipIndexes = findDifferingClipIndexes(song.clips, otherSong.clips);
   return {
-    clips,
-    audioFiles: getClipAudioFiles(song, omitIndexes(clips)),
+    clips: clipIndexes.map((index) => song.clips[index]),
+    clipIndexes,
+    audioFiles: findDifferingAudioFiles(song, otherSong),
     songFields: pickDifferingFields(song, otherSong, SONG_FIELD_GROUPS),
     trackFields: song.tracks
       .map((track) => ({
@@ -89,23 +95,22 @@ export function diffSongs(songBefore: Song, songAfter: Song): SongChange | null 
   return { beforeSnapshot, afterSnapshot };
 }
 
-function insertClips(song: Song, indexedClips: readonly IndexedClip[]): Song {
-  if (indexedClips.length === 0) return song;
+function swapClips(song: Song, outgoing: SongSnapshot, incoming: SongSnapshot): Song {
+  if (outgoing.clips.length + incoming.clips.length === 0) return song;
+  const keptClips = getOtherClips(song, outgoing.clips);
   const clips: Clip[] = [];
-  let nextIndex = 0;
-  for (const { index, clip } of indexedClips) {
-    while (clips.length < index && nextIndex < song.clips.length) {
-      clips.push(song.clips[nextIndex++]);
-    }
+  let keptIndex = 0;
+  incoming.clips.forEach((clip, incomingIndex) => {
+    while (clips.length < incoming.clipIndexes[incomingIndex]) clips.push(keptClips[keptIndex++]);
     clips.push(clip);
-  }
-  return { ...song, clips: clips.concat(song.clips.slice(nextIndex)) };
+  });
+  return { ...song, clips: clips.concat(keptClips.slice(keptIndex)) };
 }
 
 function swapSnapshot(song: Song, outgoing: SongSnapshot, incoming: SongSnapshot): Song {
-  let result = removeClips(song, omitIndexes(outgoing.clips));
-  result = insertClips(result, incoming.clips);
-  result = pruneAudioFiles(addAudioFiles(result, incoming.audioFiles));
+  const outgoingFileIds = outgoing.audioFiles.map((file) => file.id);
+  let result = swapClips(song, outgoing, incoming);
+  result = addAudioFiles(removeAudioFiles(result, outgoingFileIds), incoming.audioFiles);
   for (const { trackId, fields } of incoming.trackFields) {
     result = updateTrack(result, trackId, fields);
   }

@@ -93,3 +93,17 @@ export function getSongEndBeat(song: Song): number {
 export function getSongLengthSec(song: Song): number {
   return convertBeatsToSeconds(getSongEndBeat(song), song.tempoBpm);
 }
+
+/** Like `convertFramesToBeats`, but the frame on which a whole beat falls gives exactly that beat. */
+export function findBeatAtFrame(frame: number, tempoBpm: number): number {
+  const beat = convertFramesToBeats(frame, tempoBpm);
+  const wholeBeat = Math.round(beat);
+  return convertBeatsToFrames(wholeBeat, tempoBpm) === frame ? wholeBeat : beat;
+}
+
+export function convertFrameRangeToBeats(range: FrameRange, tempoBpm: number): BeatRange {
+  return {
+    startBeat: findBeatAtFrame(range.startFrame, tempoBpm),
+    endBeat: findBeatAtFrame(range.endFrame, tempoBpm),
+  };
+}

@@ -2,7 +2,7 @@ import type { AudioFile } from '@/song/model';
 
 import type { RootState } from './types';
 
-/** The ids of the files that a history entry or the clipboard keeps alive until the app quits. */
+/** The ids of the clipboard's files and of those that undo or redo can add to a song. */
 export function selectSessionAudioFileIds(state: RootState): Set<string> {
   const audioFileIds = new Set<string>();
   const addFiles = (files: readonly AudioFile[]): void => {

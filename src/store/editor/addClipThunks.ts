@@ -4,11 +4,11 @@ import { MAX_CLIP_COUNT } from '@/song/clipLimits';
 import { getClipIds } from '@/song/clips';
 import type { Song } from '@/song/model';
 
+import { selectSongHistory } from '../history/historySelectors';
 import { commitEdit, type SongEdit } from '../history/historyThunks';
 import type { HistoryKind } from '../history/songHistory';
 import { showNotice } from '../notices/noticeSlice';
 import type { AppThunk } from '../types';
-import { selectOpenSong } from './editorSelectors';
 import { setSelection } from './editorSlice';
 
 export function formatClipCount(clipCount: number): string {
@@ -28,11 +28,12 @@ export function checkClipCapacity(song: Song, addedClipCount: number): AppThunk<
 /** Like `commitEdit`. If the song is open, the clips that `edit` adds become the selection. */
 export function commitNewClips(songId: string, kind: HistoryKind, edit: SongEdit): AppThunk {
   return (dispatch, getState) => {
-    const songBefore = selectOpenSong(getState());
+    const previousHistory = selectSongHistory(getState(), songId);
     dispatch(commitEdit(songId, kind, edit));
-    const songAfter = selectOpenSong(getState());
-    if (!songBefore || !songAfter || songAfter === songBefore) return;
-    const previousIds = new Set(getClipIds(songBefore.clips));
-    dispatch(setSelection(getClipIds(songAfter.clips).filter((id) => !previousIds.has(id))));
+    const history = selectSongHistory(getState(), songId);
+    if (history === previousHistory || getState().editor.songId !== songId) return;
+    const { beforeSnapshot, afterSnapshot } = history.entries[history.cursor - 1];
+    const previousIds = new Set(getClipIds(beforeSnapshot.clips));
+    dispatch(setSelection(getClipIds(afterSnapshot.clips).filter((id) => !previousIds.has(id))));
   };
 }

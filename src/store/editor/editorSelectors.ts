@@ -4,7 +4,6 @@ import { shallowEqual } from 'react-redux';
 import { canSplitClip } from '@/song/clipEdits';
 import { getClipsByIds } from '@/song/clips';
 import type { Clip, Song } from '@/song/model';
-import { getClipTracks } from '@/song/tracks';
 
 import { selectSongById } from '../library/librarySelectors';
 import type { RootState } from '../types';
@@ -25,8 +24,11 @@ export function selectOpenSong(state: RootState): Song | null {
 
 /** In stacking order. The result keeps its identity while the selected clips are unchanged. */
 export const selectSelectedClips = createSelector(
-  [selectOpenSong, (state: RootState) => state.editor.selectedClipIds],
-  (song, selectedClipIds): Clip[] => (song ? getClipsByIds(song, selectedClipIds) : []),
+  [
+    (state: RootState) => selectOpenSong(state)?.clips,
+    (state: RootState) => state.editor.selectedClipIds,
+  ],
+  (clips, selectedClipIds): Clip[] => (clips ? getClipsByIds({ clips }, selectedClipIds) : []),
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
@@ -51,7 +53,10 @@ export const selectClipActionAvailability = createSelector(
       song !== null &&
       selectedClips.some((clip) => restingBeat === null || canSplitClip(song, clip, restingBeat)),
     canBounce: selectedClips.length >= 2 && !isJobRunning,
-    canMerge: song !== null && getClipTracks(song, song.clips).length >= 2 && !isJobRunning,
+    canMerge:
+      song !== null &&
+      !isJobRunning &&
+      song.clips.some((clip) => clip.trackId !== song.clips[0].trackId),
   }),
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );

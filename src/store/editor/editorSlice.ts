@@ -21,7 +21,7 @@ const editorSlice = createSlice({
     }),
     closeSong: () => initialState,
     setSelection(state, action: PayloadAction<readonly string[]>) {
-      state.selectedClipIds = [...new Set(action.payload)];
+      state.selectedClipIds = [...action.payload];
     },
     toggleClipSelection(state, { payload: clipId }: PayloadAction<string>) {
       const index = state.selectedClipIds.indexOf(clipId);

@@ -1,7 +1,6 @@
 // Every change to an existing song goes through one of these thunks. Each does nothing if the song
 // has been deleted, which a recording or a render can outlast.
 
-import { pruneAudioFiles } from '@/song/clips';
 import type { Song } from '@/song/model';
 import { applySongChange, diffSongs, revertSongChange } from '@/song/songChange';
 
@@ -29,17 +28,12 @@ function storeSong(song: Song, history?: SongHistory): AppThunk {
   };
 }
 
-function runEdit(song: Song, edit: SongEdit): Song {
-  const editedSong = edit(song);
-  return editedSong.clips === song.clips ? editedSong : pruneAudioFiles(editedSong);
-}
-
-/** Changes a song without a history entry. */
+/** Changes a song without a history entry. `edit` must not change or remove a clip. */
 export function updateSong(songId: string, edit: SongEdit): AppThunk {
   return (dispatch, getState) => {
     const song = selectSongById(getState(), songId);
     if (!song) return;
-    const editedSong = runEdit(song, edit);
+    const editedSong = edit(song);
     if (editedSong !== song) dispatch(storeSong(editedSong));
   };
 }
@@ -49,7 +43,7 @@ export function commitEdit(songId: string, kind: HistoryKind, edit: SongEdit): A
   return (dispatch, getState) => {
     const song = selectSongById(getState(), songId);
     if (!song) return;
-    const editedSong = runEdit(song, edit);
+    const editedSong = edit(song);
     if (editedSong === song) return;
     const change = diffSongs(song, editedSong);
     const history = selectSongHistory(getState(), songId);
@@ -70,7 +64,7 @@ export function commitGestureStep(
   return (dispatch, getState) => {
     const song = selectSongById(getState(), songId);
     if (!song) return;
-    const editedSong = runEdit(song, edit);
+    const editedSong = edit(song);
     let history = selectSongHistory(getState(), songId);
     if (editedSong === song && !history.isGestureOpen) return;
     let songBeforeGesture = song;

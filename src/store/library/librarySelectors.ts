@@ -14,13 +14,15 @@ export function selectSongById(state: RootState, songId: string): Song | null {
   return Object.hasOwn(state.library.songs, songId) ? state.library.songs[songId] : null;
 }
 
-/** Last edited first. */
+/** ISO 8601 times in UTC sort as strings. */
+function compareNewestFirst(first: Song, second: Song): number {
+  if (first.updatedAt === second.updatedAt) return 0;
+  return first.updatedAt > second.updatedAt ? -1 : 1;
+}
+
+/** Last edited first. Among equal times, the song that was added last comes first. */
 export const selectSongsByDate = createSelector([selectSongs], (songs): Song[] =>
-  Object.values(songs)
-    .map((song) => ({ song, updatedAtMs: Date.parse(song.updatedAt) }))
-    .reverse()
-    .sort((first, second) => second.updatedAtMs - first.updatedAtMs)
-    .map(({ song }) => song),
+  Object.values(songs).reverse().sort(compareNewestFirst),
 );
 
 export const selectSongNames = createSelector([selectSongs], (songs): string[] =>
