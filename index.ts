@@ -1,0 +1,16 @@
+// Expo Router expects this runtime before anything else.
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createPhoneServices } from '@/services/phone/createPhoneServices';
+
+// The app hides the splash screen once the library is loaded.
+void preventAutoHideAsync();
+
+const services = createPhoneServices();
+
+registerRootComponent(() => createElement(App, { services }));

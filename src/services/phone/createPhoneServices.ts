@@ -1,0 +1,76 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openSettings } from 'expo-linking';
+import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { hide } from 'expo-splash-screen';
+import { Appearance, AppState } from 'react-native';
+
+import { createPhoneAudioDevice, subscribeToPedalKeys } from '../../../modules/audio-device/src';
+import type { HapticKind, PermissionStatus, PickedFile, Services } from '../Services';
+import { PhoneFileStore } from './PhoneFileStore';
+
+const KEEP_AWAKE_TAG = 'transport';
+
+/** File providers report different types for a backup, so its picker accepts any file. */
+const PICKER_MIME_TYPES = { audio: 'audio/*', backup: '*/*' };
+
+const HAPTICS: Record<HapticKind, () => Promise<void>> = {
+  medium: () => impactAsync(ImpactFeedbackStyle.Medium),
+  light: () => impactAsync(ImpactFeedbackStyle.Light),
+  selection: () => selectionAsync(),
+};
+
+export function createPhoneServices(): Services {
+  const cacheFiles = new PhoneFileStore(Paths.cache);
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    audioDevice: createPhoneAudioDevice({ getCacheUri: (path) => cacheFiles.getUri(path) }),
+    documentFiles: new PhoneFileStore(Paths.document),
+    cacheFiles,
+    createId: randomUUID,
+    getMicrophonePermission,
+    requestMicrophonePermission: async () =>
+      (await requestRecordingPermissionsAsync()).granted ? 'granted' : 'denied',
+    openSystemSettings: openSettings,
+    isSharingAvailable: isAvailableAsync,
+    shareFile: (cachePath, mimeType) => shareAsync(cacheFiles.getUri(cachePath), { mimeType }),
+    pickFile: (kind) => pickFile(cacheFiles, PICKER_MIME_TYPES[kind]),
+    playHaptic: (kind) => void HAPTICS[kind](),
+    setKeepAwake: (isEnabled) =>
+      void (isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake)(KEEP_AWAKE_TAG),
+    setSystemAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    hideSplashScreen: hide,
+    subscribeToForeground(listener) {
+      // iOS is "inactive" under a system alert, such as the permission request. That is foreground.
+      const subscription = AppState.addEventListener('change', (state) =>
+        listener(state !== 'background'),
+      );
+      return () => subscription.remove();
+    },
+    subscribeToPedalKeys,
+  };
+}
+
+/** Android asks again after a first refusal, and lists the permission as denied meanwhile. */
+async function getMicrophonePermission(): Promise<PermissionStatus> {
+  const { granted, canAskAgain } = await getRecordingPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function pickFile(cacheFiles: PhoneFileStore, mimeType: string): Promise<PickedFile | null> {
+  const result = await getDocumentAsync({ type: mimeType, copyToCacheDirectory: true });
+  if (result.canceled) return null;
+  const [{ uri, name }] = result.assets;
+  // The copy has a unique name with the original extension, which the iOS decoder relies on.
+  const copy = new File(uri);
+  const cachePath = `picked/${copy.name}`;
+  cacheFiles.moveInto(copy, cachePath);
+  return { cachePath, name };
+}
