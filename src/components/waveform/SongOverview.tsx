@@ -1,11 +1,10 @@
 import { memo, type ReactElement, useEffect, useReducer, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Clip, Song } from '@/song/model';
 import { useEngine } from '@/store/hooks';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/ThemeContext';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 
 import { BAR_PITCH } from './barPath';
 import { getOverviewLevels, getOverviewRows } from './overviewLevels';
@@ -13,14 +12,9 @@ import { WaveformBars } from './WaveformBars';
 
 const ROW_HEIGHT = 20;
 
-/** A decorative waveform of the whole song, one row per track. A song without clips has none. */
-export const SongOverview = memo(function SongOverview({
-  song,
-}: {
-  song: Song;
-}): ReactElement | null {
+/** A decorative waveform of the whole song, one row per track. */
+export const SongOverview = memo(function SongOverview({ song }: { song: Song }): ReactElement {
   const { colors } = useTheme();
-  const styles = useStyles();
   const { peaks: peakCache } = useEngine();
   const [barCount, setBarCount] = useState(0);
   const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
@@ -31,15 +25,12 @@ export const SongOverview = memo(function SongOverview({
     return typeof lookup === 'string' ? null : lookup;
   };
 
-  if (song.clips.length === 0) return null;
   return (
     <View
       aria-hidden
       testID="song-overview"
-      style={styles.well}
-      onLayout={({ nativeEvent }) =>
-        setBarCount(Math.floor((nativeEvent.layout.width - 2 * SPACING.sm) / BAR_PITCH))
-      }
+      style={styles.rows}
+      onLayout={({ nativeEvent }) => setBarCount(Math.floor(nativeEvent.layout.width / BAR_PITCH))}
     >
       {getOverviewRows(song).map(({ trackIndex, clips }) => (
         <View key={trackIndex} style={styles.row}>
@@ -56,14 +47,7 @@ export const SongOverview = memo(function SongOverview({
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
-  well: {
-    gap: SPACING.xs,
-    paddingVertical: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.card,
-    overflow: 'hidden',
-  },
+const styles = StyleSheet.create({
+  rows: { gap: SPACING.xs, overflow: 'hidden' },
   row: { height: ROW_HEIGHT },
-}));
+});

@@ -5,6 +5,8 @@ import { SAMPLE_RATE } from '@/song/timing';
 const PEAKS_PER_SECOND = SAMPLE_RATE / FRAMES_PER_PEAK;
 /** Bounds the cost of one bar, however much audio it covers. */
 const MAX_READS_PER_BAR = 32;
+/** Keeps a rounding error from adding a neighboring peak to a bar. */
+const INDEX_TOLERANCE = 1e-6;
 
 /** The part of a file that is heard, and how. */
 export type AudioSpan = Pick<Clip, 'offsetSec' | 'durationSec' | 'reversed' | 'gain'>;
@@ -17,8 +19,8 @@ export interface BarRange {
 }
 
 function findMaxPeak(peaks: Uint8Array, startSec: number, endSec: number): number {
-  const startIndex = Math.max(0, Math.floor(startSec * PEAKS_PER_SECOND));
-  const endIndex = Math.min(peaks.length, Math.ceil(endSec * PEAKS_PER_SECOND));
+  const startIndex = Math.max(0, Math.floor(startSec * PEAKS_PER_SECOND + INDEX_TOLERANCE));
+  const endIndex = Math.min(peaks.length, Math.ceil(endSec * PEAKS_PER_SECOND - INDEX_TOLERANCE));
   const stride = Math.ceil((endIndex - startIndex) / MAX_READS_PER_BAR);
   let maxPeak = 0;
   for (let index = startIndex; index < endIndex; index += stride) {

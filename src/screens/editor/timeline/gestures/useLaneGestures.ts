@@ -46,7 +46,7 @@ export function useLaneGestures(
   const { isSnapEnabled, playSnapHaptic } = useSnapping();
   const selection = useSelectionGeometry(song);
   const origin = useSharedValue<Point>({ x: 0, y: 0 });
-  const isAfterLongPress = useSharedValue(false);
+  const touchKind = useSharedValue<'plain' | 'longPress' | 'twoFingers'>('plain');
   const drag = useSharedValue<LaneDrag | null>(null);
   const clipDrag = useSharedValue<ClipDrag | null>(null);
   const area = useSharedValue<SelectionArea | null>(null);
@@ -97,6 +97,7 @@ export function useLaneGestures(
     };
     const cancelDrag = (): void => {
       'worklet';
+      touchKind.set('twoFingers');
       finishDrag(false);
     };
 
@@ -106,10 +107,12 @@ export function useLaneGestures(
       .minDistance(DRAG_THRESHOLD)
       .onBegin(({ x, y }) => {
         origin.set({ x, y });
-        isAfterLongPress.set(false);
+        touchKind.set('plain');
         cancelAnimation(viewport.scrollBeat);
       })
       .onStart(({ x, y }) => {
+        // iOS keeps tracking the first finger of a pinch as a one-finger pan.
+        if (touchKind.get() === 'twoFingers') return;
         const start = origin.get();
         const from = getLanePoint(viewport, start);
         const boxes = selection.get()?.boxes ?? [];
@@ -117,7 +120,7 @@ export function useLaneGestures(
           from,
           hit: findSelectionHit(boxes, from, viewport.pointsPerBeat.get()),
           isVertical: Math.abs(y - start.y) > Math.abs(x - start.x),
-          isAfterLongPress: isAfterLongPress.get(),
+          isAfterLongPress: touchKind.get() === 'longPress',
         });
         drag.set(next);
         viewport.isDragging.set(true);
@@ -140,7 +143,7 @@ export function useLaneGestures(
       .maxDistance(DRAG_THRESHOLD)
       .onStart((event) => {
         if (drag.get() !== null) return;
-        isAfterLongPress.set(true);
+        touchKind.set('longPress');
         scheduleOnRN(toggleAt, getLanePoint(viewport, event), viewport.pointsPerBeat.get());
       });
 
@@ -158,7 +161,7 @@ export function useLaneGestures(
     viewport,
     selection,
     origin,
-    isAfterLongPress,
+    touchKind,
     drag,
     clipDrag,
     area,

@@ -1,8 +1,7 @@
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import Animated, { useDerivedValue } from 'react-native-reanimated';
 
 import type { BeatRange } from '@/song/timing';
 import { setLoopRegion } from '@/store/editor/songControlThunks';
@@ -10,6 +9,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { applyAlpha } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
+import { useSharedState } from '../../useSharedState';
 import { getAdjustableBeatProps } from '../adjustableBeatProps';
 import { describeLoopLength } from '../descriptions';
 import { HANDLE_TOUCH_RADIUS, LOOP_BAR_HEIGHT, LOOP_ROW_HEIGHT } from '../geometry/dimensions';
@@ -41,13 +41,10 @@ function getLoopText(state: LoopState, length: string): string {
 function LoopText({ loop, beatsPerBar }: Pick<LoopBarProps, 'loop' | 'beatsPerBar'>): ReactElement {
   const styles = useStyles();
   const { editedRange, region, state } = loop;
-  const [beatCount, setBeatCount] = useState(region.endBeat - region.startBeat);
-  useAnimatedReaction(
+  const editedBeatCount = useDerivedValue(
     () => editedRange.get().endBeat - editedRange.get().startBeat,
-    (current, previous) => {
-      if (current !== previous) scheduleOnRN(setBeatCount, current);
-    },
   );
+  const beatCount = useSharedState(editedBeatCount, region.endBeat - region.startBeat);
   return (
     <Text
       numberOfLines={1}

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Viewport } from './viewport';
 
 /** The scale at which the animated transform does not scale. */
-const REFERENCE_POINTS_PER_BEAT = 16;
+export const REFERENCE_POINTS_PER_BEAT = 16;
 
 interface ScrolledLayerProps {
   viewport: Viewport;
@@ -30,7 +30,7 @@ export function ScrolledLayer(props: ScrolledLayerProps): ReactElement {
     transform: [{ scaleX: REFERENCE_POINTS_PER_BEAT / props.drawnPointsPerBeat }],
   };
   return (
-    <Animated.View style={[styles.layer, viewStyle]}>
+    <Animated.View testID="scrolled-layer" style={[styles.layer, viewStyle]}>
       <View style={[styles.layer, drawnStyle]}>{props.children}</View>
     </Animated.View>
   );

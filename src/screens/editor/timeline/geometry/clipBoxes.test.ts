@@ -1,0 +1,33 @@
+import { getLayeredClips } from './clipBoxes';
+
+const RANGE = { startBeat: 0, endBeat: 32 };
+
+/** Each box is [startBeat, endBeat, laneIndex]. */
+function getLayerIndexes(...boxes) {
+  const clips = boxes.map(([startBeat, endBeat, laneIndex = 0]) => ({
+    startBeat,
+    endBeat,
+    laneIndex,
+  }));
+  return getLayeredClips(clips, RANGE).map((clip) => clip.layerIndex);
+}
+
+test('each overlapping clip is one layer higher', () => {
+  expect(getLayerIndexes([0, 8], [0, 8], [4, 6])).toEqual([0, 1, 2]);
+});
+
+test('clips that abut within a rounding error share a layer', () => {
+  expect(getLayerIndexes([0, 4.0000001], [4, 8])).toEqual([0, 0]);
+});
+
+test('a clip over two neighbors is the second layer', () => {
+  expect(getLayerIndexes([0, 4], [4, 8], [0, 8])).toEqual([0, 0, 1]);
+});
+
+test('clips in different lanes do not overlap', () => {
+  expect(getLayerIndexes([0, 8, 0], [0, 8, 5])).toEqual([0, 0]);
+});
+
+test('clips outside the range are left out', () => {
+  expect(getLayerIndexes([40, 48], [30, 34])).toEqual([0]);
+});
