@@ -1,4 +1,4 @@
-import { strFromU8, strToU8 } from 'fflate';
+import { strFromU8 } from 'fflate';
 
 import type { AudioCodec } from '@/audio/device/AudioDevice';
 import { SAMPLE_RATE } from '@/song/timing';
@@ -12,8 +12,8 @@ const BYTES_PER_SECOND = SAMPLE_RATE * CHANNEL_COUNT * Int16Array.BYTES_PER_ELEM
 export function createFakeCodec(cacheFiles: FileStore): AudioCodec {
   return {
     async openAacEncoder(cachePath) {
+      cacheFiles.writeText(cachePath, SIGNATURE);
       const handle = cacheFiles.open(cachePath, 'write');
-      handle.write(0, strToU8(SIGNATURE));
       return {
         writeFrames: async (samples) =>
           handle.write(

@@ -1,5 +1,6 @@
 import type { BeatRange } from '@/song/timing';
 
+import type { FinishedRecording } from './capture/finishRecording';
 import type { AudioRoute, InterAppStatus } from './device/AudioDevice';
 
 export type TransportMode =
@@ -66,3 +67,15 @@ export interface RecordingPreview extends BeatRange {
   /** The cycle that is being recorded, from 1. */
   layerCount: number;
 }
+
+export type RecordingStopReason =
+  'interruption' | 'outputLost' | 'routeChange' | 'lowStorage' | 'writeError';
+
+export type EngineEvent =
+  | { type: 'status'; status: EngineStatus }
+  /** The listener must add the clips to the song before it returns, or playback has a gap. */
+  | { type: 'recordingFinished'; recording: FinishedRecording }
+  /** The audio and its descriptor are on disk, but could not be turned into clips. */
+  | { type: 'recordingUnfinished'; recordingId: string }
+  /** Follows the `recordingFinished` of a recording that the user did not end. */
+  | { type: 'recordingStopped'; reason: RecordingStopReason };

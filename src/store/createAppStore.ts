@@ -33,6 +33,6 @@ export function createAppStore(services: Services): {
       }),
   });
   persistence.attach(store);
-  store.dispatch(connectEngine());
+  store.dispatch(connectEngine(store));
   return { store, engine, persistence };
 }

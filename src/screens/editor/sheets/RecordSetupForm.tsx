@@ -9,7 +9,7 @@ import type { Song } from '@/song/model';
 import { FIXED_LENGTH_BAR_COUNTS, RECORD_MODES, type Settings } from '@/song/settings';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectSettings, updateSettings } from '@/store/settings/settingsSlice';
-import { refreshInputSources, selectInputSource } from '@/store/transport/editorSession';
+import { refreshInputSources, selectInputSource } from '@/store/transport/microphone';
 import { selectEngineStatus } from '@/store/transport/transportSelectors';
 
 import { formatBarCount, RECORD_MODE_LABELS } from '../labels';

@@ -1,0 +1,153 @@
+import { convertFramesToBeats, type FrameRange, SAMPLE_RATE } from '@/song/timing';
+import type { FileStore } from '@/storage/FileStore';
+
+import { Resampler } from '../dsp/Resampler';
+import type { RecordingKind, RecordingPreview } from '../engineStatus';
+import type { QueueSource } from '../playback/QueueFeed';
+import type { Timeline } from '../playback/Timeline';
+import { applyFadeIn, BOUNDARY_FADE_FRAME_COUNT } from './boundaryFades';
+import type { FinishedRecording } from './finishRecording';
+import { createMonitorSource } from './monitorSource';
+import type { RecordingDescriptor } from './recordingDescriptor';
+import { RecordingWriter } from './RecordingWriter';
+import { RingBuffer } from './RingBuffer';
+
+// Input frames per call of `consumeInput`, which bound its duration when there is a backlog.
+const COPY_SLICE_FRAME_COUNT = SAMPLE_RATE;
+const RESAMPLE_SLICE_FRAME_COUNT = SAMPLE_RATE / 10;
+
+/** Covers how far the end can lie behind the written frames: half a beat and the tap's age. */
+const HISTORY_FRAME_COUNT = 8 * SAMPLE_RATE;
+
+export interface RecorderOptions {
+  id: string;
+  songId: string;
+  trackId: string;
+  trackIndex: number;
+  kind: RecordingKind;
+  lengthRule: RecordingDescriptor['lengthRule'];
+  files: FileStore;
+  timeline: Timeline;
+  /** The aligned input. */
+  input: RingBuffer;
+  /** The stream frame at which the recording begins. It may be in the past. */
+  startFrame: number;
+  /** Input frame n + `latencyFrameCount` is what was played while output frame n was heard. */
+  latencyFrameCount: number;
+}
+
+/** One recording: it reads the input, converts it to the natural rate and writes it. */
+export class Recorder {
+  readonly writer: RecordingWriter;
+  /** The stream frame at which the recording ends; infinite until that is known. */
+  endFrame = Infinity;
+  /** The stream frame after the last written one. */
+  writtenFrame: number;
+  /** The region that a first loop will set, once its end is known. */
+  loop: FrameRange | null = null;
+  private readonly rate: number;
+  private readonly resampler: Resampler;
+  /** The input at the natural rate, by stream frame. */
+  private readonly history: RingBuffer;
+  private inputFrame: number;
+
+  constructor(readonly options: RecorderOptions) {
+    const { id, songId, trackId, kind, lengthRule, timeline, startFrame } = options;
+    const preRollFrame = startFrame - BOUNDARY_FADE_FRAME_COUNT;
+    this.rate = timeline.getRate();
+    this.resampler = new Resampler(this.rate);
+    this.history = new RingBuffer(HISTORY_FRAME_COUNT, preRollFrame);
+    this.writtenFrame = startFrame;
+    this.inputFrame = this.getInputFrame(preRollFrame);
+    this.writer = new RecordingWriter(options.files, timeline.path, {
+      formatVersion: 1,
+      id,
+      songId,
+      trackId,
+      kind,
+      baseTempoBpm: timeline.baseTempoBpm,
+      timeSignature: timeline.timeSignature,
+      lengthRule,
+      entryFrame: 0,
+      preRoll: [],
+      areFadesApplied: false,
+      parts: [],
+    });
+  }
+
+  getInputFrame(streamFrame: number): number {
+    const { timeline, latencyFrameCount } = this.options;
+    return Math.round(timeline.rates.getOutputFrame(streamFrame)) + latencyFrameCount;
+  }
+
+  /**
+   * Writes one slice of the input that has arrived. It stays behind `currentOutputFrame`, so that
+   * a negative latency cannot put the current cycle where playback has yet to read.
+   * Returns whether there was input to read.
+   */
+  consumeInput(currentOutputFrame: number): boolean {
+    const { input, latencyFrameCount } = this.options;
+    const frameCount = Math.min(
+      Math.min(input.endFrame, currentOutputFrame + latencyFrameCount) - this.inputFrame,
+      this.rate === 1 ? COPY_SLICE_FRAME_COUNT : RESAMPLE_SLICE_FRAME_COUNT,
+    );
+    if (frameCount <= 0 || this.isComplete()) return false;
+    this.history.append(this.resampler.process(input.read(this.inputFrame, frameCount)));
+    this.inputFrame += frameCount;
+    this.writeHistory();
+    return true;
+  }
+
+  isComplete(): boolean {
+    return this.writtenFrame >= this.endFrame;
+  }
+
+  /** Input that has not been written up to `endFrame` becomes silence. */
+  finish(): FinishedRecording {
+    const { kind, startFrame } = this.options;
+    const audioEndFrame = Math.min(this.endFrame, this.writtenFrame);
+    if (kind === 'overdub' && audioEndFrame > startFrame) {
+      // Removing the faded-in remainder leaves a fade-out on this layer and the others intact.
+      const fadeFrame = Math.max(startFrame, audioEndFrame - BOUNDARY_FADE_FRAME_COUNT);
+      const remainder = this.history.read(fadeFrame, this.writtenFrame - fadeFrame);
+      this.writer.subtract(fadeFrame, applyFadeIn(remainder));
+    }
+    return this.writer.finish(this.endFrame);
+  }
+
+  createMonitorSource(): QueueSource {
+    return createMonitorSource(this);
+  }
+
+  getPreviews(): RecordingPreview[] {
+    const { trackId, timeline } = this.options;
+    const getBeat = (frame: number): number => convertFramesToBeats(frame, timeline.baseTempoBpm);
+    return this.writer.parts.map((part) => ({
+      id: part.fileId,
+      trackId,
+      startBeat: getBeat(part.recordedRange.startFrame),
+      endBeat: getBeat(Math.min(part.recordedRange.endFrame, this.loop?.endFrame ?? Infinity)),
+      peaks: part.getPeaks(),
+      peaksStartBeat: getBeat(part.span.startFrame),
+      layerCount: part.layerCount,
+    }));
+  }
+
+  private writeHistory(): void {
+    const { history, writer } = this;
+    const { startFrame } = this.options;
+    const endFrame = Math.min(history.endFrame, this.endFrame);
+    if (endFrame <= this.writtenFrame) return;
+    if (this.writtenFrame === startFrame) {
+      const preRoll = history.read(
+        startFrame - BOUNDARY_FADE_FRAME_COUNT,
+        BOUNDARY_FADE_FRAME_COUNT,
+      );
+      writer.descriptor.preRoll = Array.from(applyFadeIn(preRoll));
+    }
+    while (this.writtenFrame < endFrame) {
+      const samples = history.read(this.writtenFrame, endFrame - this.writtenFrame);
+      this.writtenFrame += writer.writeRun(this.writtenFrame, samples);
+    }
+  }
+}

@@ -1,0 +1,111 @@
+import { SAMPLE_RATE } from '@/song/timing';
+import type { FileStore } from '@/storage/FileStore';
+
+import type { FinishedRecording } from '../capture/finishRecording';
+import type { Recorder } from '../capture/Recorder';
+import { getEndFrame, scheduleEnd } from './captureTiming';
+
+/** A running recording stops when less storage than this is free. */
+const MIN_FREE_BYTE_COUNT = 20 * 1024 * 1024;
+const STORAGE_CHECK_INTERVAL_FRAME_COUNT = SAMPLE_RATE;
+/** How long a closing recording waits for input that is overdue. */
+const INPUT_TIMEOUT_FRAME_COUNT = 1.5 * SAMPLE_RATE;
+
+export type RecordingFault = 'lowStorage' | 'writeError';
+
+export interface RecorderSetListener {
+  onRecordingFinished(recording: FinishedRecording): void;
+  /** The audio is on disk, but could not be turned into clips. */
+  onRecordingUnfinished(recordingId: string): void;
+}
+
+/** The recordings that are being written: the open one, and those that await their last input. */
+export class RecorderSet {
+  /** Oldest first. */
+  recorders: Recorder[] = [];
+  /** The recording whose clips the listener is adding to the song. */
+  deliveredRecorder: Recorder | null = null;
+  private nextStorageCheckFrame = 0;
+  private readonly overdueSinceFrames = new WeakMap<Recorder, number>();
+
+  constructor(
+    private readonly files: FileStore,
+    private readonly listener: RecorderSetListener,
+  ) {}
+
+  add(recorder: Recorder): void {
+    this.recorders.push(recorder);
+    this.nextStorageCheckFrame = 0;
+  }
+
+  /** Writes the input that has arrived. Returns the reason if recording cannot continue. */
+  consumeInput(currentFrame: number): RecordingFault | null {
+    if (this.recorders.length === 0) return null;
+    try {
+      for (const recorder of this.recorders) {
+        if (recorder.consumeInput(currentFrame)) this.overdueSinceFrames.delete(recorder);
+      }
+      if (currentFrame < this.nextStorageCheckFrame) return null;
+      this.nextStorageCheckFrame = currentFrame + STORAGE_CHECK_INTERVAL_FRAME_COUNT;
+      return this.files.getFreeByteCount() < MIN_FREE_BYTE_COUNT ? 'lowStorage' : null;
+    } catch {
+      return 'writeError';
+    }
+  }
+
+  /** Finishes the oldest recording if it is closed and complete. Returns whether it did. */
+  finishOldest(currentFrame: number, openRecorder: Recorder | null): boolean {
+    const [recorder] = this.recorders;
+    if (!recorder || recorder === openRecorder) return false;
+    if (!recorder.isComplete() && !this.hasTimedOut(recorder, currentFrame)) return false;
+    this.finish(recorder);
+    return true;
+  }
+
+  /** Ends `recorder` after the input that has arrived, without waiting for more. */
+  closeAtArrivedInput(recorder: Recorder, currentFrame: number): void {
+    this.drainInput(recorder, currentFrame);
+    scheduleEnd(
+      recorder,
+      Math.min(recorder.endFrame, getEndFrame(recorder, recorder.writtenFrame)),
+    );
+  }
+
+  /** Finishes every recording at once. They must be closed. */
+  finishAll(currentFrame: number): void {
+    for (const recorder of this.recorders) {
+      this.drainInput(recorder, currentFrame);
+      this.finish(recorder);
+    }
+  }
+
+  private drainInput(recorder: Recorder, currentFrame: number): void {
+    try {
+      while (recorder.consumeInput(currentFrame));
+    } catch {
+      // What was written before the error still becomes a clip.
+    }
+  }
+
+  /** Counts from when the delay was first seen, since a stall delivers its input just after. */
+  private hasTimedOut(recorder: Recorder, currentFrame: number): boolean {
+    if (currentFrame < recorder.getInputFrame(recorder.endFrame)) return false;
+    const overdueSinceFrame = this.overdueSinceFrames.get(recorder) ?? currentFrame;
+    this.overdueSinceFrames.set(recorder, overdueSinceFrame);
+    return currentFrame - overdueSinceFrame > INPUT_TIMEOUT_FRAME_COUNT;
+  }
+
+  private finish(recorder: Recorder): void {
+    this.recorders = this.recorders.filter((other) => other !== recorder);
+    let recording: FinishedRecording | null = null;
+    try {
+      recording = recorder.finish();
+    } catch {
+      recorder.writer.close();
+    }
+    this.deliveredRecorder = recorder;
+    if (recording) this.listener.onRecordingFinished(recording);
+    else this.listener.onRecordingUnfinished(recorder.options.id);
+    this.deliveredRecorder = null;
+  }
+}

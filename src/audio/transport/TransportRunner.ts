@@ -1,0 +1,197 @@
+import { getTrackGain } from '@/song/mixing';
+import type { FileStore } from '@/storage/FileStore';
+
+import { InputMeter } from '../capture/InputMeter';
+import { getLatency } from '../capture/latency';
+import { type CalibrationResult, LatencyCalibration } from '../capture/LatencyCalibration';
+import {
+  type AudioDevice,
+  type AudioDeviceEvent,
+  type AudioRoute,
+  CUE_BUS_INDEX,
+  MICROPHONE_SOURCE_ID,
+} from '../device/AudioDevice';
+import { DeviceSession } from '../device/DeviceSession';
+import type { EngineEvent, EngineStatus, RecordingStopReason } from '../engineStatus';
+import type { AudioFileReader } from '../wav/AudioFileReader';
+import { PlaybackController } from './PlaybackController';
+import { RecorderSet } from './RecorderSet';
+import { getHeardFrame, Transport, type TransportContext } from './Transport';
+import { getTransportStatus } from './transportViews';
+
+export interface TransportRunnerOptions {
+  device: AudioDevice;
+  files: FileStore;
+  reader: AudioFileReader;
+  createId(): string;
+  emit(event: EngineEvent): void;
+}
+
+/** Runs the transport on a device: it executes commands, handles events and reports the status. */
+export class TransportRunner {
+  readonly session: DeviceSession;
+  readonly transport: Transport;
+  readonly inputMeter = new InputMeter();
+  private calibration: LatencyCalibration | null = null;
+  private route: AudioRoute;
+  private reportedStatusJson = '';
+
+  constructor(private readonly options: TransportRunnerOptions) {
+    const { device, files, reader, emit } = options;
+    const recorderSet = new RecorderSet(files, {
+      onRecordingFinished: (recording) => emit({ type: 'recordingFinished', recording }),
+      onRecordingUnfinished: (recordingId) => emit({ type: 'recordingUnfinished', recordingId }),
+    });
+    this.transport = new Transport(new PlaybackController(reader), recorderSet);
+    this.route = device.getRoute();
+    this.session = new DeviceSession(device, () => {
+      this.route = device.getRoute();
+      this.runCommand();
+    });
+    device.subscribe((event) => this.handleDeviceEvent(event));
+  }
+
+  /** Runs `command` if a device is open and a song is set, then applies all changes. */
+  runCommand(command?: (context: TransportContext) => void): void {
+    const context = this.getContext();
+    if (context) {
+      command?.(context);
+      this.applyGains(context);
+      this.transport.synchronize(context);
+    }
+    this.reportStatus();
+  }
+
+  startCalibration(onEnd: (result: CalibrationResult | null) => void): void {
+    this.endCalibration(null);
+    const { streams } = this.session;
+    if (streams && this.session.isInputOpen()) {
+      this.calibration = new LatencyCalibration(streams, onEnd);
+    } else {
+      onEnd({ state: 'failed', reason: 'audioUnavailable' });
+    }
+  }
+
+  endCalibration(result: CalibrationResult | null): void {
+    this.calibration?.end(result);
+    this.calibration = null;
+  }
+
+  getHeardFrame(): number {
+    const context = this.getContext();
+    return context ? getHeardFrame(context) : 0;
+  }
+
+  getStatus(): EngineStatus {
+    const { session } = this;
+    return {
+      ...getTransportStatus(this.transport, this.getHeardFrame()),
+      deviceState: session.state,
+      isInputOpen: session.isInputOpen(),
+      inputSourceId: session.inputSourceId,
+      route: this.route,
+      interAppStatus: this.options.device.getInterAppStatus(),
+    };
+  }
+
+  private handleDeviceEvent(event: AudioDeviceEvent): void {
+    switch (event.type) {
+      case 'tick':
+        this.session.streams?.observeClock();
+        this.pump();
+        break;
+      case 'input':
+        this.receiveInput(event.samples, event.sampleRate);
+        this.pump();
+        break;
+      case 'routeChange':
+        this.changeRoute(event.route, event.isOutputLost);
+        break;
+      case 'interruptionBegan':
+        this.interrupt('interruption', { isPlaybackStopped: true });
+        this.session.noteInterruption();
+        break;
+      case 'interruptionEnded':
+        void this.session.reconcile();
+        break;
+      case 'restart':
+        this.changeRoute(this.options.device.getRoute(), false);
+        this.resetTiming();
+        break;
+      case 'interAppChange':
+        break;
+    }
+    this.reportStatus();
+  }
+
+  private receiveInput(samples: Float32Array, sampleRate: number): void {
+    const { streams } = this.session;
+    if (!streams) return;
+    const { state, recorderSet } = this.transport;
+    const isInUse = state.mode !== 'idle' || recorderSet.recorders.length > 0;
+    const timeMs = this.options.device.getTimeMs();
+    streams.observeClock();
+    streams.input.append(samples, sampleRate, timeMs, isInUse);
+    this.inputMeter.addSamples(samples, timeMs);
+  }
+
+  private pump(): void {
+    const result = this.calibration?.pump();
+    if (result) this.endCalibration(result);
+    const context = this.getContext();
+    const fault = context && this.transport.pump(context);
+    if (fault) this.options.emit({ type: 'recordingStopped', reason: fault });
+  }
+
+  private changeRoute(route: AudioRoute, isOutputLost: boolean): void {
+    const isInputChanged = route.inputId !== this.route.inputId;
+    if (isInputChanged || isOutputLost || route.id !== this.route.id) {
+      const reason = isOutputLost ? 'outputLost' : 'routeChange';
+      this.interrupt(reason, { isPlaybackStopped: isOutputLost });
+      this.resetTiming();
+    }
+    if (isInputChanged) this.session.noteInputChange(route.inputId);
+    this.route = route;
+  }
+
+  private interrupt(reason: RecordingStopReason, options: { isPlaybackStopped: boolean }): void {
+    const wasRecording = this.transport.recorderSet.recorders.length > 0;
+    this.endCalibration({ state: 'failed', reason: 'audioUnavailable' });
+    this.runCommand((context) => {
+      this.transport.finishCaptureNow(context);
+      if (options.isPlaybackStopped) this.transport.stop(context);
+    });
+    if (wasRecording) this.options.emit({ type: 'recordingStopped', reason });
+  }
+
+  private resetTiming(): void {
+    this.session.streams?.resetTiming();
+    this.transport.playback.invalidateQueues();
+    this.runCommand();
+  }
+
+  private applyGains({ streams, song }: TransportContext): void {
+    for (const track of song.tracks) {
+      streams.setBusGain(track.index, getTrackGain(track, song.tracks));
+    }
+    if (this.calibration) return;
+    streams.setBusGain(CUE_BUS_INDEX, this.transport.playback.settings.metronomeVolume);
+  }
+
+  private getContext(): TransportContext | null {
+    const { streams, inputSourceId } = this.session;
+    const { song, settings } = this.transport.playback;
+    if (!streams || !song) return null;
+    const { device, files, createId } = this.options;
+    const latency = getLatency(this.route, settings, inputSourceId === MICROPHONE_SOURCE_ID);
+    return { streams, song, latency, timeMs: device.getTimeMs(), files, createId };
+  }
+
+  private reportStatus(): void {
+    const status = this.getStatus();
+    const statusJson = JSON.stringify(status);
+    if (statusJson === this.reportedStatusJson) return;
+    this.reportedStatusJson = statusJson;
+    this.options.emit({ type: 'status', status });
+  }
+}
