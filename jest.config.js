@@ -4,8 +4,9 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const roots = ['src', 'modules', 'dev', 'test'].map((directory) => `<rootDir>/${directory}`);
 
 // Redux Toolkit's dependencies resolve to ES modules under the react-native export condition.
+// The bottom sheet's worklets need the Babel plugin.
 const transformIgnorePatterns = iosPreset.transformIgnorePatterns.map((pattern) =>
-  pattern.replace('(?!(', '(?!(immer|react-redux|'),
+  pattern.replace('(?!(', '(?!(@gorhom|immer|react-redux|'),
 );
 
 /** `*.test.tsx` files render screens and run once per phone platform. */

@@ -1,9 +1,11 @@
 import { format } from 'node:util';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock'),
+);
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
 // Each Android icon sets state when its font has loaded, which would happen outside act().
@@ -13,9 +15,9 @@ jest.mock('expo-font', () => ({
 }));
 
 // The router's test library replaces Reanimated with a mock that the bottom sheet cannot run on.
-require('expo-router/testing-library');
+jest.requireActual('expo-router/testing-library');
 jest.dontMock('react-native-reanimated');
-require('react-native-reanimated').setUpTests();
+jest.requireActual('react-native-reanimated').setUpTests();
 
 const consoleMessages = [];
 
