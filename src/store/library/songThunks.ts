@@ -5,6 +5,7 @@ import { createCopyName } from '@/song/songNames';
 import { nameSchema, newSongSchema } from '@/song/validation';
 
 import { updateSong } from '../history/historyThunks';
+import { leaveEditor } from '../transport/editorSession';
 import type { AppThunk } from '../types';
 import { selectSongById, selectSongNames } from './librarySelectors';
 import { addSong, removeSong } from './librarySlice';
@@ -36,8 +37,12 @@ export function duplicateSong(songId: string): AppThunk<string | null> {
   };
 }
 
+/** Takes the id of a song or of a damaged song. On a tablet the song can be open beside the list. */
 export function deleteSong(songId: string): AppThunk {
-  return (dispatch) => {
+  return (dispatch, getState, { engine }) => {
+    // A recording first becomes part of the song, so that its audio is deleted with it.
+    if (getState().editor.songId === songId) engine.finishCaptureNow();
+    dispatch(leaveEditor(songId));
     dispatch(removeSong(songId));
   };
 }

@@ -1,0 +1,107 @@
+import { convertMillisecondsToFrames } from '@/song/timing';
+import {
+  copySelection,
+  cutSelection,
+  deleteSelection,
+  duplicateSelection,
+  moveSelection,
+  pasteClips,
+  reverseSelection,
+  setSelectionGain,
+  splitSelection,
+  trimSelection,
+} from '@/store/editor/clipThunks';
+import { undoEdit } from '@/store/history/historyThunks';
+
+import { addTestClip, createEditorRig } from '../support/createStoreRig';
+import { createTone, measureMaxDifference, measureMaxStep, sampleSignal } from '../support/signals';
+import { capturePlayback, relaunchInEditor, selectClips } from './editingRig';
+
+const DURATION_MS = 2000;
+/** At 120 BPM this falls between beats 2 and 2.5. */
+const EDIT_TIME_MS = 1130;
+const HEARD_FRAME = convertMillisecondsToFrames(EDIT_TIME_MS + 100);
+
+/** The selected and copied clip sounds only on the left, and another track only on the right. */
+async function createArrangement() {
+  const rig = await createEditorRig();
+  const silence = sampleSignal(() => 0, 4);
+  const tone = sampleSignal(createTone(113, 0.3), 4);
+  // The frequency rises, so that a reversed or moved clip has other samples.
+  const sweep = sampleSignal((timeSec) => createTone(100 + 13 * timeSec, 0.3)(timeSec), 4);
+  rig.dispatch(addTestClip({ channels: [silence, tone], trackIndex: 7 }));
+  selectClips(rig, rig.dispatch(addTestClip({ channels: [sweep, silence] })));
+  rig.dispatch(copySelection());
+  return rig;
+}
+
+function captureWithEdits(rig, thunks) {
+  const run = () => thunks.forEach((thunk) => rig.dispatch(thunk));
+  return capturePlayback(rig, DURATION_MS, { timeMs: EDIT_TIME_MS, run });
+}
+
+let unedited;
+
+beforeAll(async () => {
+  unedited = await capturePlayback(await createArrangement(), DURATION_MS);
+});
+
+describe.each([
+  ['cut', [cutSelection()]],
+  ['delete', [deleteSelection()]],
+  ['paste', [pasteClips()]],
+  ['reverse', [reverseSelection()]],
+  ['trim', [trimSelection('start', 3)]],
+  ['move', [moveSelection(1, 0)]],
+  ['move to another track', [moveSelection(1, 2)]],
+  ['gain', [setSelectionGain(0.3)]],
+  ['duplicate', [trimSelection('end', -7), duplicateSelection(1)]],
+  ['undo', [undoEdit()]],
+])('%s during playback', (_title, thunks) => {
+  let actual;
+  /** The playback of the edited song from its start. */
+  let edited;
+
+  beforeAll(async () => {
+    const rig = await createArrangement();
+    actual = await captureWithEdits(rig, thunks);
+    edited = await capturePlayback(await relaunchInEditor(rig), DURATION_MS);
+  });
+
+  test('is heard within 100 ms', () => {
+    const measureDifferenceFrom = ({ left }) =>
+      measureMaxDifference(actual.left.subarray(HEARD_FRAME), left.subarray(HEARD_FRAME));
+    expect(measureDifferenceFrom(unedited)).toBeGreaterThan(0.1);
+    expect(measureDifferenceFrom(edited)).toBeLessThan(1e-6);
+  });
+
+  test('makes no click', () => {
+    const steadyStep = Math.max(measureMaxStep(unedited.left), measureMaxStep(edited.left));
+    expect(measureMaxStep(actual.left)).toBeLessThan(2 * steadyStep);
+  });
+
+  test('leaves the samples of another track unchanged', () => {
+    expect(measureMaxDifference(actual.right, unedited.right)).toBe(0);
+  });
+});
+
+test.each([
+  ['a split', [splitSelection()]],
+  ['a move that changes only the track', [moveSelection(0, 2)]],
+])('%s during playback is inaudible', async (_title, thunks) => {
+  const actual = await captureWithEdits(await createArrangement(), thunks);
+  expect(measureMaxDifference(actual.left, unedited.left)).toBeLessThan(1e-6);
+});
+
+test('a burst of edits at one instant makes no click', async () => {
+  const thunks = [
+    deleteSelection(),
+    undoEdit(),
+    pasteClips(),
+    reverseSelection(),
+    undoEdit(),
+    undoEdit(),
+  ];
+  const actual = await captureWithEdits(await createArrangement(), thunks);
+  expect(measureMaxStep(actual.left)).toBeLessThan(2 * measureMaxStep(unedited.left));
+});
