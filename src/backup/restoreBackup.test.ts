@@ -5,6 +5,7 @@ import { JobCancelledError } from '@/jobs/runJob';
 
 import { createFakeServices } from '../../dev/fake/createFakeServices';
 import { createBackupBytes, restoreBytes } from '../../test/support/backups';
+import { cancelAtProgress } from '../../test/support/createRenderRig';
 import {
   addStoredClip,
   createEmptySong,
@@ -123,12 +124,9 @@ describe('restoreBackup', () => {
   });
 
   it('leaves no file when cancelled', async () => {
-    const controller = new AbortController();
-    const onProgress = (fraction) => fraction > 0.5 && controller.abort();
-
-    await expect(
-      restoreBytes(backupBytes, target, { signal: controller.signal, onProgress }),
-    ).rejects.toThrow(JobCancelledError);
+    await expect(restoreBytes(backupBytes, target, cancelAtProgress(0.5))).rejects.toThrow(
+      JobCancelledError,
+    );
     expect(listPaths(target.documentFiles)).toEqual([]);
   });
 

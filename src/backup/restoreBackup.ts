@@ -69,8 +69,8 @@ async function extractAudioFiles(
       const frameCount = getFileFrameCount(file);
       const newFile = createAudioFile(createId(), file.channels, frameCount, file.cyclic);
       newFilesByOldId.set(file.id, newFile);
-      if (entry.byteCount === 0) continue;
       await writeAudioFile(documentFiles, newFile, readZipEntry(archive, entry), job);
+      await job.completeWork(0);
     }
     return newFilesByOldId;
   } catch (error) {
@@ -79,24 +79,26 @@ async function extractAudioFiles(
   }
 }
 
+/** Creates no file for an empty entry, which stands for a file that was missing. */
 async function writeAudioFile(
   files: FileStore,
   file: AudioFile,
   chunks: Iterable<Uint8Array<ArrayBuffer>>,
   job: Job,
 ): Promise<void> {
-  const handle = files.open(file.path, 'write');
+  let handle: FileHandle | undefined;
   try {
     let byteOffset = 0;
     for (const chunk of chunks) {
       if (byteOffset === 0) assertWavHeader(chunk, file);
       silenceNonFiniteSamples(chunk, byteOffset === 0 ? WAV_HEADER_BYTE_COUNT : 0);
+      handle ??= files.open(file.path, 'write');
       handle.write(byteOffset, chunk);
       byteOffset += chunk.length;
       await job.completeWork(chunk.length);
     }
   } finally {
-    handle.close();
+    handle?.close();
   }
 }
 

@@ -4,6 +4,7 @@ import { JobCancelledError } from '@/jobs/runJob';
 
 import { createFakeServices } from '../../dev/fake/createFakeServices';
 import { createBackupBytes } from '../../test/support/backups';
+import { cancelAtProgress } from '../../test/support/createRenderRig';
 import { createSongWithAudio, failMutations, listPaths } from '../../test/support/storedSongs';
 import { writeBackup } from './writeBackup';
 
@@ -52,12 +53,9 @@ describe('writeBackup', () => {
   });
 
   it('leaves no file and no open handle when cancelled', async () => {
-    const controller = new AbortController();
-    const onProgress = (fraction) => fraction > 0.5 && controller.abort();
-
-    await expect(
-      writeBackup(services, song, { signal: controller.signal, onProgress }),
-    ).rejects.toThrow(JobCancelledError);
+    await expect(writeBackup(services, song, cancelAtProgress(0.5))).rejects.toThrow(
+      JobCancelledError,
+    );
     expect(listPaths(services.cacheFiles)).toEqual([]);
     expect(services.cacheFiles.openHandleCount + services.documentFiles.openHandleCount).toBe(0);
   });

@@ -24,5 +24,11 @@ export function getRecordingDescriptorPath(recordingId: string): string {
 
 // Layout of the cache directory.
 
-/** Holds one directory per mixdown or backup. It is deleted at launch. */
+/** Holds one directory per mixdown or backup. */
 export const EXPORT_DIRECTORY = 'exports';
+
+/**
+ * Deleted at launch and not before, since another app may read a shared file for some time.
+ * The pasteboard writes to `imports` and the file picker to `picked`.
+ */
+export const TEMPORARY_DIRECTORIES = [EXPORT_DIRECTORY, 'imports', 'picked'];

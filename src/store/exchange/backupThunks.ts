@@ -8,7 +8,7 @@ import { selectSongById } from '../library/librarySelectors';
 import { addSong } from '../library/librarySlice';
 import { showNotice } from '../notices/noticeSlice';
 import type { AppThunk } from '../types';
-import { discardCacheFile, pickCacheFile, shareCacheFile } from './systemFiles';
+import { discardCachePath, pickCacheFile, shareCacheFile } from './systemFiles';
 
 /** Writes the song and its audio to one file and opens the share sheet for it. */
 export function exportBackup(songId: string): AppThunk<Promise<JobOutcome>> {
@@ -45,7 +45,7 @@ export function importBackup(): AppThunk<Promise<string | null>> {
       dispatch(showNotice({ message: `Restored “${song.name}”`, tone: 'success' }));
     };
     await dispatch(runStoreJob('restore', restore, 'Restore failed'));
-    dispatch(discardCacheFile(pickedFile.cachePath));
+    dispatch(discardCachePath(pickedFile.cachePath));
     return songId;
   };
 }

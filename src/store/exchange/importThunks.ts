@@ -11,7 +11,7 @@ import { selectOpenSong } from '../editor/editorSelectors';
 import { type JobOutcome, runStoreJob } from '../jobs/jobThunks';
 import { showNotice } from '../notices/noticeSlice';
 import type { AppThunk } from '../types';
-import { discardCacheFile, pickCacheFile } from './systemFiles';
+import { discardCachePath, pickCacheFile } from './systemFiles';
 
 interface ImportTarget {
   song: Song;
@@ -61,29 +61,35 @@ function importCacheFile(
   { song, startBeat }: ImportTarget,
   failureMessage: string,
 ): AppThunk<Promise<JobOutcome>> {
-  return async (dispatch, _getState, { services, engine, persistence }) => {
+  return async (dispatch, getState, { services, engine, persistence }) => {
     const addAudio = async (options: JobOptions): Promise<void> => {
       const rate = getPlaybackRate(song);
       const file = await importAudio(engine.renderContext, cachePath, rate, options);
       // Takes effect only if the song was deleted meanwhile.
       persistence.releaseAudioFile(file.id);
-      dispatch(
-        commitNewClips(song.id, 'import', (currentSong) =>
-          addImportedClip(currentSong, file, startBeat, services.createId()),
-        ),
-      );
+      const busyTrackIds = getState().transport.status.recordings.map(({ trackId }) => trackId);
+      const edit = (currentSong: Song): Song => {
+        const track = findRecordingTrack(currentSong, busyTrackIds) ?? currentSong.tracks[0];
+        const clip = createWholeFileClip(services.createId(), track.id, file, startBeat);
+        return addClips(currentSong, [clip], [file]);
+      };
+      dispatch(commitNewClips(song.id, 'import', edit));
     };
     const outcome = await dispatch(runStoreJob('import', addAudio, failureMessage));
-    dispatch(discardCacheFile(cachePath));
+    dispatch(discardCachePath(cachePath));
     return outcome;
   };
 }
 
-function addImportedClip(song: Song, file: AudioFile, startBeat: number, clipId: string): Song {
-  const track = findRecordingTrack(song, []) ?? song.tracks[0];
-  const clip: Clip = {
-    id: clipId,
-    trackId: track.id,
+function createWholeFileClip(
+  id: string,
+  trackId: string,
+  file: AudioFile,
+  startBeat: number,
+): Clip {
+  return {
+    id,
+    trackId,
     audioFileId: file.id,
     startBeat,
     offsetSec: 0,
@@ -91,5 +97,4 @@ function addImportedClip(song: Song, file: AudioFile, startBeat: number, clipId:
     reversed: false,
     gain: 1,
   };
-  return addClips(song, [clip], [file]);
 }

@@ -33,7 +33,7 @@ export function pickCacheFile(kind: 'audio' | 'backup'): AppThunk<Promise<Picked
   };
 }
 
-export function discardCacheFile(cachePath: string): AppThunk {
+export function discardCachePath(cachePath: string): AppThunk {
   return (_dispatch, _getState, { services }) => {
     try {
       services.cacheFiles.delete(cachePath);

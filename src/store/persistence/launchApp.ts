@@ -1,6 +1,6 @@
-import type { FileStore } from '@/storage/FileStore';
-import { EXPORT_DIRECTORY } from '@/storage/paths';
+import { TEMPORARY_DIRECTORIES } from '@/storage/paths';
 
+import { discardCachePath } from '../exchange/systemFiles';
 import { setLibrary } from '../library/librarySlice';
 import { showNotice } from '../notices/noticeSlice';
 import { updateSettings } from '../settings/settingsSlice';
@@ -9,9 +9,9 @@ import type { AppThunk } from '../types';
 
 /** The library is in the store when this returns; recovery and cleanup follow. */
 export function launchApp(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services, persistence }) => {
+  return async (dispatch, getState, { persistence }) => {
     if (getState().library.isLoaded) return;
-    deleteExports(services.cacheFiles);
+    for (const path of TEMPORARY_DIRECTORIES) dispatch(discardCachePath(path));
     if (!dispatch(loadDocuments())) return;
 
     await dispatch(recoverRecordings());
@@ -41,13 +41,4 @@ function loadDocuments(): AppThunk<boolean> {
     }
     return true;
   };
-}
-
-/** Another app may read a shared file for some time, so exports stay until the next launch. */
-function deleteExports(cacheFiles: FileStore): void {
-  try {
-    cacheFiles.delete(EXPORT_DIRECTORY);
-  } catch {
-    // The system also clears the cache when storage is low.
-  }
 }
