@@ -2,10 +2,14 @@ export const BAR_WIDTH = 2;
 /** Distance between the centers of two adjacent bars. */
 export const BAR_PITCH = 3;
 
-/** Exponent below 1, so that a quiet microphone recording still has a readable shape. */
-const LEVEL_EXPONENT = 0.65;
 /** A zero-length segment would have no round caps on Android. */
 const MIN_BAR_LENGTH = 0.5;
+
+/** Expands low levels and compresses high ones, so that a quiet recording has a readable shape. */
+function getHeightFraction(level: number): number {
+  const headroom = 1 - Math.min(1, level);
+  return 1 - headroom * headroom;
+}
 
 /**
  * Returns SVG path data with one vertical segment per level (0 to 1), mirrored about the middle
@@ -15,7 +19,7 @@ export function createBarPath(levels: ArrayLike<number>, height: number): string
   const maxLength = height - BAR_WIDTH;
   let path = '';
   for (let index = 0; index < levels.length; index++) {
-    const exactLength = Math.min(1, levels[index]) ** LEVEL_EXPONENT * maxLength;
+    const exactLength = getHeightFraction(levels[index]) * maxLength;
     const length = Math.max(MIN_BAR_LENGTH, Math.round(exactLength));
     path += `M${(index + 0.5) * BAR_PITCH} ${(height - length) / 2}v${length}`;
   }

@@ -61,7 +61,7 @@ export function Lanes({ song, viewport, range, loop }: LanesProps): ReactElement
           {tracks.map((track) => (
             <View key={track.id} style={[styles.lane, { height: laneHeight }]}>
               {!occupiedTrackIds.has(track.id) && (
-                <TitleText title={track.name} color={colors.secondaryText} />
+                <TitleText title={track.name} color={colors.secondaryText} width={viewport.width} />
               )}
             </View>
           ))}

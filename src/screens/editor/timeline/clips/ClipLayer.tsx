@@ -35,6 +35,9 @@ export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactEl
       key={layered.clip.id}
       {...getClipProps(layered, song, props.range, props.viewport)}
       accessibleName={describeClip(song.tracks[layered.laneIndex].name, layered, beatsPerBar)}
+      exposedEndX={
+        Math.min(layered.exposedEndBeat, props.range.endBeat) * props.range.pointsPerBeat
+      }
       isSelected={selectedIds.has(layered.clip.id)}
       isDragged={props.isDraggingSelection && selectedIds.has(layered.clip.id)}
       onAction={handleAction}

@@ -10,22 +10,28 @@ import type { Viewport } from '../viewport/viewport';
 const MIN_TITLED_WIDTH = 36;
 /** The title of a clip wider than this share of the view stays in view while the clip does. */
 const MIN_STICKY_SHARE = 0.9;
+/** A title leaves the view with the last this many points of its clip. */
+const MIN_STICKY_TITLE_WIDTH = 100;
 
 interface TitleTextProps {
   title: string;
   color: string;
+  width: number;
 }
 
 interface ClipTitleProps extends TitleTextProps {
   left: number;
-  width: number;
   pointsPerBeat: number;
   viewport: Viewport;
 }
 
-export function TitleText({ title, color }: TitleTextProps): ReactElement {
+export function TitleText({ title, color, width }: TitleTextProps): ReactElement {
   return (
-    <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.title, { color }]}>
+    <Text
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+      style={[styles.title, { color, maxWidth: width }]}
+    >
       {title}
     </Text>
   );
@@ -35,12 +41,12 @@ function StickyTitle(props: ClipTitleProps): ReactElement {
   const { left, width, pointsPerBeat } = props;
   const { scrollBeat } = props.viewport;
   const offset = useDerivedValue(() =>
-    clampValue(scrollBeat.get() * pointsPerBeat - left, 0, width),
+    clampValue(scrollBeat.get() * pointsPerBeat - left, 0, width - MIN_STICKY_TITLE_WIDTH),
   );
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
     <Animated.View style={offsetStyle}>
-      <TitleText title={props.title} color={props.color} />
+      <TitleText title={props.title} color={props.color} width={props.width} />
     </Animated.View>
   );
 }
@@ -48,7 +54,7 @@ function StickyTitle(props: ClipTitleProps): ReactElement {
 export function ClipTitle(props: ClipTitleProps): ReactElement | null {
   if (props.width < MIN_TITLED_WIDTH) return null;
   if (props.width > props.viewport.width * MIN_STICKY_SHARE) return <StickyTitle {...props} />;
-  return <TitleText title={props.title} color={props.color} />;
+  return <TitleText title={props.title} color={props.color} width={props.width} />;
 }
 
 const styles = StyleSheet.create({

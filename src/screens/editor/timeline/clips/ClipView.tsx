@@ -15,6 +15,8 @@ import { usePeaks } from './usePeaks';
 
 interface ClipViewProps extends ClipProps {
   accessibleName: string;
+  /** The title ends here, because an upper layer would cut it in half. */
+  exposedEndX: number;
   isSelected: boolean;
   /** A dragged clip stays behind as a faint copy until the drag is released. */
   isDragged: boolean;
@@ -77,7 +79,7 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
         title={formatClipTitle(props.trackName, details)}
         color={clipColors.title}
         left={left}
-        width={width}
+        width={props.exposedEndX - left}
         pointsPerBeat={props.pointsPerBeat}
         viewport={props.viewport}
       />
@@ -88,7 +90,7 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
 const styles = StyleSheet.create({
   clip: { position: 'absolute', borderRadius: RADIUS.clip, overflow: 'hidden' },
   dragged: { opacity: 0.35 },
-  layer: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.clip, borderTopWidth: 1 },
+  layer: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.clip, borderWidth: 1 },
   missing: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -31,3 +31,8 @@ test('clips in different lanes do not overlap', () => {
 test('clips outside the range are left out', () => {
   expect(getLayerIndexes([40, 48], [30, 34])).toEqual([0]);
 });
+
+test('a clip is exposed up to the first clip over it', () => {
+  const clips = [0, 6, 3].map((startBeat) => ({ startBeat, endBeat: startBeat + 8, laneIndex: 0 }));
+  expect(getLayeredClips(clips, RANGE)[0].exposedEndBeat).toBe(3);
+});

@@ -16,6 +16,8 @@ export interface PlacedClip extends ClipBox {
 export interface LayeredClip extends PlacedClip {
   /** 0 for a clip with nothing under it; otherwise one more than the highest clip under it. */
   layerIndex: number;
+  /** Where the first clip over this one starts, or the end of this one. */
+  exposedEndBeat: number;
 }
 
 /** Keeps the stacking order of `clips`. */
@@ -47,9 +49,11 @@ export function getLayeredClips(clips: readonly PlacedClip[], range: BeatRange):
     const laneClips = (clipsByLane[placed.laneIndex] ??= []);
     let layerIndex = 0;
     for (const lower of laneClips) {
-      if (doRangesOverlap(lower, placed)) layerIndex = Math.max(layerIndex, lower.layerIndex + 1);
+      if (!doRangesOverlap(lower, placed)) continue;
+      layerIndex = Math.max(layerIndex, lower.layerIndex + 1);
+      lower.exposedEndBeat = Math.min(lower.exposedEndBeat, placed.startBeat);
     }
-    laneClips.push({ ...placed, layerIndex });
+    laneClips.push({ ...placed, layerIndex, exposedEndBeat: placed.endBeat });
   }
   return clipsByLane.flat();
 }

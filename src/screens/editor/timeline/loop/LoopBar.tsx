@@ -49,7 +49,11 @@ function LoopText({ loop, beatsPerBar }: Pick<LoopBarProps, 'loop' | 'beatsPerBa
     <Text
       numberOfLines={1}
       maxFontSizeMultiplier={1.3}
-      style={[styles.text, (state === 'off' || state === 'pending') && styles.textOnTint]}
+      style={[
+        styles.text,
+        state === 'off' && styles.offText,
+        state === 'pending' && styles.pendingText,
+      ]}
     >
       {getLoopText(state, describeLoopLength(beatCount, beatsPerBar))}
     </Text>
@@ -148,7 +152,8 @@ const useStyles = createThemedStyles((colors) => ({
     textAlign: 'center',
     color: colors.onLoop,
   },
-  textOnTint: { color: colors.secondaryText },
+  offText: { color: colors.secondaryText },
+  pendingText: { color: colors.text },
   handle: { position: 'absolute', top: 0, bottom: 0, width: 2 * HANDLE_TOUCH_RADIUS },
   start: { left: -HANDLE_TOUCH_RADIUS },
   end: { right: -HANDLE_TOUCH_RADIUS },
