@@ -8,7 +8,7 @@ import type { Clip, Song } from '@/song/model';
 import { selectSongById } from '../library/librarySelectors';
 import type { RootState } from '../types';
 
-export interface ClipActionAvailability {
+interface ClipActionAvailability {
   /** Cut, copy, delete, reverse, duplicate, gain, Loop Selection and mixdown need only this. */
   hasSelection: boolean;
   canSelectAll: boolean;

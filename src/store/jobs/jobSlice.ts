@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type JobKind = 'bounce' | 'merge' | 'fitTempo' | 'mixdown' | 'import' | 'backup' | 'restore';
 
-export interface Job {
+interface Job {
   kind: JobKind;
   /** 0 to 1. */
   progress: number;
