@@ -58,8 +58,8 @@ export class FakeAudioDevice implements AudioDevice {
   readonly codec: AudioCodec;
   readonly pasteboard: FakePasteboard;
   readonly listeners = new Set<(event: AudioDeviceEvent) => void>();
-  /** The sound at the microphone as a function of the virtual clock. */
-  inputSignal: (timeSec: number) => number = () => 0;
+  /** The sound at the microphone as a function of the virtual clock; null is silence. */
+  inputSignal: ((timeSec: number) => number) | null = null;
   /** Paths from the heard output to the microphone. */
   loopbackPaths: { gain: number; delayMs: number }[] = [];
   interAppSources: InputSource[] = [];
@@ -243,8 +243,9 @@ export class FakeAudioDevice implements AudioDevice {
     }
 
     const samples = new Float32Array(inputBlockFrameCount);
-    for (let index = 0; index < samples.length; index++) {
-      samples[index] = this.inputSignal((startMs + index * frameDurationMs) / 1000);
+    const { inputSignal } = this;
+    for (let index = 0; inputSignal && index < samples.length; index++) {
+      samples[index] = inputSignal((startMs + index * frameDurationMs) / 1000);
     }
     const outputFramesPerSample = frameDurationMs * FRAMES_PER_MS;
     for (const { gain, delayMs } of this.loopbackPaths) {

@@ -1,4 +1,5 @@
 // Actions of a musician on a rig from createStoreRig.
+import { getPlaybackStartFrame } from '@/audio/playback/scheduling';
 import { AudioFileReader } from '@/audio/wav/AudioFileReader';
 import { getFileFrameCount } from '@/audio/wav/storedWav';
 import { getClipEndBeat } from '@/song/timing';
@@ -28,12 +29,12 @@ export function addLoop(rig, samples, beatCount, clipFields = {}) {
   if (!rig.getSong().loopEnabled) rig.dispatch(toggleLoop());
 }
 
-/** Starts playback and advances to the moment at which its first frame is heard. */
+/** Starts playback and advances until its first frame, which it returns, is heard. */
 export async function startPlayback(rig) {
+  const startFrame = getPlaybackStartFrame(rig.device.output);
   await rig.dispatch(togglePlayback());
-  const startBeat = rig.engine.getPosition().beat;
-  while (rig.engine.getPosition().beat === startBeat) rig.device.advance(1 / 48);
-  return rig.device.getHeardFrame() - 1;
+  rig.device.advance((startFrame - rig.device.getHeardFrame()) / 48);
+  return startFrame;
 }
 
 /** Advances until the playhead next passes `beat`, to within 1 ms. */

@@ -5,6 +5,7 @@ import type { FileStore } from '@/storage/FileStore';
 import type { Latency } from '../capture/latency';
 import { OnsetDetector } from '../capture/OnsetDetector';
 import { Recorder } from '../capture/Recorder';
+import type { AudioOutput } from '../device/AudioDevice';
 import type { DeviceStreams } from '../device/DeviceStreams';
 import { getRangeLength } from '../playback/SongPath';
 import type { Timeline } from '../playback/Timeline';
@@ -137,25 +138,28 @@ export class Transport {
   /** Runs at every device event. Returns the reason if a recording had to be ended. */
   pump(context: TransportContext): RecordingFault | null {
     const previousState = this.state;
-    const currentFrame = context.streams.output.getCurrentFrame();
+    const { output } = context.streams;
+    const currentFrame = output.getCurrentFrame();
     this.advanceState(context, getHeardFrame(context));
     const fault = this.recorderSet.consumeInput(currentFrame);
     if (fault) this.finishCaptureNow(context);
     const hasFinished = this.recorderSet.finishOldest(currentFrame, getOpenRecorder(this.state));
-    if (fault || hasFinished || this.state !== previousState) this.synchronize(context);
+    if (fault || hasFinished || this.state !== previousState) this.synchronize(output);
     else this.playback.pump();
     return fault;
   }
 
-  synchronize({ streams, song }: TransportContext): void {
+  /** Reads the song anew, because a recording that has just finished changes it. */
+  synchronize(output: AudioOutput): void {
+    const { song } = this.playback;
     const { recorders, deliveredRecorder } = this.recorderSet;
     const pendingRecorder = 'pendingRecorder' in this.state ? this.state.pendingRecorder : null;
     const otherRecorders = [deliveredRecorder, pendingRecorder].filter((other) => other !== null);
     const timeline = this.playback.getTimeline();
     const isRecording = recorders.length + otherRecorders.length > 0;
-    if (timeline && timeline.baseTempoBpm !== song.baseTempoBpm && !isRecording) {
+    if (song && timeline && timeline.baseTempoBpm !== song.baseTempoBpm && !isRecording) {
       const beat = timeline.getBeat(this.playback.getCommandFrame());
-      this.playback.start(streams.output, song, { beat });
+      this.playback.start(output, song, { beat });
     }
     this.playback.synchronize(recorders, otherRecorders);
   }

@@ -55,9 +55,9 @@ export class TransportRunner {
   runCommand(command?: (context: TransportContext) => void): void {
     const context = this.getContext();
     if (context) {
-      command?.(context);
       this.applyGains(context);
-      this.transport.synchronize(context);
+      command?.(context);
+      this.transport.synchronize(context.streams.output);
     }
     this.reportStatus();
   }

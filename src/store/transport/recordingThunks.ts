@@ -11,6 +11,7 @@ import type { AppThunk, RootState } from '../types';
 import { requestPermission } from './microphone';
 import {
   selectCanCaptureLastCycle,
+  selectDeviceDemand,
   selectEngineStatus,
   selectIsRecording,
 } from './transportSelectors';
@@ -74,13 +75,14 @@ function startRecording(tapTimeMs: number): AppThunk {
 
 /** Resolves to whether the input is open, after explaining why it is not. */
 function openInput(): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { engine }) => {
+  return async (dispatch, getState, { engine }) => {
     if (!(await dispatch(requestPermission()))) {
       dispatch(showPrompt('microphoneDenied'));
       return false;
     }
     await engine.session.reconcile();
-    if (engine.session.state === 'ready' && !engine.session.isInputOpen()) {
+    const isInputNeeded = selectDeviceDemand(getState()) === 'input';
+    if (isInputNeeded && engine.session.state === 'ready' && !engine.session.isInputOpen()) {
       const message = 'The microphone could not start. Another app may be using it.';
       dispatch(showNotice({ message, tone: 'error' }));
     }
