@@ -1,4 +1,4 @@
-import { strFromU8 } from 'fflate';
+import { DecodeUTF8 } from 'fflate';
 import * as z from 'zod';
 
 import type { Job } from '@/jobs/runJob';
@@ -92,15 +92,12 @@ async function readSong(archive: FileHandle, entry: ZipEntry, job: Job): Promise
       `The document's byteCount ${entry.byteCount} exceeds ${MAX_DOCUMENT_BYTE_COUNT}`,
     );
   }
-  const bytes = new Uint8Array(entry.byteCount);
-  let byteOffset = 0;
+  let text = '';
+  const decoder = new DecodeUTF8((decodedText) => (text += decodedText));
   for (const chunk of readZipEntry(archive, entry)) {
-    bytes.set(chunk, byteOffset);
-    byteOffset += chunk.length;
+    decoder.push(chunk);
     await job.completeWork(0);
   }
-  const text = strFromU8(bytes);
-  await job.completeWork(0);
 
   const document = parseDocument(text, untrustedSongSchema);
   if (document.status === 'newerVersion') {

@@ -41,6 +41,7 @@ export function restoreBackup(
 
       const newFilesByOldId = await extractAudioFiles(context, archive, contents, job);
       const song = replaceAudioFiles(contents.song, newFilesByOldId);
+      await job.completeWork(0);
       return cloneSong(song, context.createId, new Date().toISOString());
     } finally {
       archive.close();
@@ -116,7 +117,8 @@ function silenceNonFiniteSamples(chunk: Uint8Array<ArrayBuffer>, byteOffset: num
   const sampleCount = Math.floor((chunk.length - byteOffset) / Float32Array.BYTES_PER_ELEMENT);
   const samples = new Float32Array(chunk.buffer, byteOffset, sampleCount);
   for (let index = 0; index < sampleCount; index++) {
-    if (!Number.isFinite(samples[index])) samples[index] = 0;
+    // The product is NaN for a sample that is not finite. This avoids a call per sample.
+    if (samples[index] * 0 !== 0) samples[index] = 0;
   }
 }
 

@@ -14,7 +14,9 @@ describe('AudioCleaner', () => {
     files = new MemoryFileStore();
     files.writeText(getAudioPath('take-0'), 'audio');
     closeFiles = jest.fn(() => listPaths(files));
-    cleaner = new AudioCleaner(files, new SongRepository(files), closeFiles);
+    const repository = new SongRepository(files);
+    repository.load();
+    cleaner = new AudioCleaner(files, repository, closeFiles);
     cleaner.requestScan();
   });
 

@@ -37,10 +37,9 @@ export class AudioCleaner {
     this.isScanPending = true;
   }
 
-  /** False while a song document is invalid, since it could refer to any file. */
   canRun(): boolean {
     const hasCandidates = this.isScanPending || this.candidateIds.size > 0;
-    return hasCandidates && !this.repository.hasInvalidDocuments();
+    return hasCandidates && !this.repository.hasUnknownReferences();
   }
 
   /** Never rejects: after an I/O error the remaining candidates wait for the next run. */

@@ -27,8 +27,11 @@ export class GenerationStore {
     private readonly directoryPath: string,
   ) {}
 
+  /** Ordered by newest generation, highest first. */
   listIds(): string[] {
-    return [...this.getIndex().keys()];
+    return [...this.getIndex().keys()].sort(
+      (first, second) => this.getNewestGeneration(second) - this.getNewestGeneration(first),
+    );
   }
 
   /** Parses generations from the newest down, until one is valid or has a newer format. */
@@ -51,10 +54,10 @@ export class GenerationStore {
   }
 
   /** If this throws, nothing is added. */
-  save(id: string, text: string): void {
+  save(id: string, text: string, minGeneration = 1): void {
     const oldGenerations = this.getGenerations(id);
     const retainedGeneration = this.currentGenerationById.get(id);
-    const newGeneration = Math.max(0, ...oldGenerations) + 1;
+    const newGeneration = Math.max(this.getNewestGeneration(id) + 1, minGeneration);
     const temporaryPath = `${this.directoryPath}/${TEMPORARY_FILE_NAME}`;
 
     this.files.writeText(temporaryPath, text);
@@ -98,6 +101,10 @@ export class GenerationStore {
 
   private getGenerations(id: string): number[] {
     return this.getIndex().get(id) ?? [];
+  }
+
+  private getNewestGeneration(id: string): number {
+    return this.getGenerations(id).at(-1) ?? 0;
   }
 
   private getIndex(): Map<string, number[]> {

@@ -17,6 +17,8 @@ export interface StoredLibrary {
 export class SongRepository {
   private readonly documents: GenerationStore;
   private readonly savedSongs = new Map<string, Song>();
+  /** Null before the first `load`. */
+  private unloadedSongIds: string[] | null = null;
   /** Songs for which `load` found a document whose references are unknown. */
   private readonly invalidSongIds = new Set<string>();
   /** Per song, the audio files that only a retained generation refers to. Read on demand. */
@@ -26,10 +28,11 @@ export class SongRepository {
     this.documents = new GenerationStore(files, SONG_DIRECTORY);
   }
 
-  /** Changes no file. */
-  load(): StoredLibrary {
+  /** Reads the next `maxSongCount` songs, last edited first. Changes no file. */
+  load(maxSongCount = Infinity): StoredLibrary {
+    this.unloadedSongIds ??= this.documents.listIds();
     const library: StoredLibrary = { songs: [], damagedSongs: [], revertedSongs: [] };
-    for (const id of this.documents.listIds()) {
+    for (const id of this.unloadedSongIds.splice(0, maxSongCount)) {
       const { document, hasUnreadableGeneration } = this.documents.load(id, (text) =>
         parseSong(text, id),
       );
@@ -45,13 +48,18 @@ export class SongRepository {
     return library;
   }
 
+  hasUnloadedSongs(): boolean {
+    return this.unloadedSongIds?.length !== 0;
+  }
+
   isSaved(song: Song): boolean {
     return this.savedSongs.get(song.id) === song;
   }
 
   save(song: Song): void {
     this.retainedAudioFileIds.delete(song.id);
-    this.documents.save(song.id, serializeDocument(song));
+    // With the edit time as generation number, the file names alone give the Song List's order.
+    this.documents.save(song.id, serializeDocument(song), Date.parse(song.updatedAt));
     this.savedSongs.set(song.id, song);
   }
 
@@ -63,8 +71,9 @@ export class SongRepository {
     this.retainedAudioFileIds.delete(songId);
   }
 
-  hasInvalidDocuments(): boolean {
-    return this.invalidSongIds.size > 0;
+  /** True while a document is invalid or not loaded yet, since it could refer to any audio file. */
+  hasUnknownReferences(): boolean {
+    return this.hasUnloadedSongs() || this.invalidSongIds.size > 0;
   }
 
   listSongIds(): string[] {

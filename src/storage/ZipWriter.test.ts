@@ -25,9 +25,10 @@ describe('ZipWriter', () => {
     });
   });
 
-  it('copies at most 32 KB per step', () => {
+  it('copies at most 16 KB per step', () => {
     const { files, writer } = createWriter();
-    expect([...writer.addFile('entry', files, 'source')]).toEqual([32_768, 32_768, 4464]);
+    const byteCounts = [...writer.addFile('entry', files, 'source')];
+    expect(byteCounts).toEqual([16_384, 16_384, 16_384, 16_384, 4464]);
   });
 
   it('throws a write error and releases both handles', () => {

@@ -3,7 +3,7 @@ import { Zip, ZipPassThrough } from 'fflate';
 import type { FileHandle, FileStore } from './FileStore';
 
 /** The CRC-32 of this many bytes takes about 2 ms on Hermes. */
-const CHUNK_BYTE_COUNT = 32 * 1024;
+const CHUNK_BYTE_COUNT = 16 * 1024;
 
 /** Streams uncompressed entries into a new zip file, one entry at a time. */
 export class ZipWriter {

@@ -36,8 +36,12 @@ beforeEach(() => {
   repository.save(previousSong);
   repository.save(addStoredClip(services, previousSong, { channels: [createToneSamples(220)] }));
   repository.save(otherSong);
-  newestPath = `songs/${previousSong.id}.2.json`;
+  newestPath = listSongPaths(previousSong).at(-1);
 });
+
+function listSongPaths(song) {
+  return listPaths(documentFiles, `songs/${song.id}`);
+}
 
 function truncateFile(path) {
   documentFiles.writeText(path, documentFiles.readText(path).slice(0, 500));
@@ -72,7 +76,7 @@ describe('a truncated song document', () => {
 describe.each([
   {
     reason: 'unreadable',
-    damageSong: () => listPaths(documentFiles, `songs/${previousSong.id}`).forEach(truncateFile),
+    damageSong: () => listSongPaths(previousSong).forEach(truncateFile),
   },
   {
     reason: 'newerVersion',
@@ -88,7 +92,7 @@ describe.each([
   });
 
   it('is left untouched, and so is all audio, while other songs change', async () => {
-    const { [`songs/${otherSong.id}.1.json`]: _, ...expectedFiles } = snapshotFiles(documentFiles);
+    const { [listSongPaths(otherSong)[0]]: _, ...expectedFiles } = snapshotFiles(documentFiles);
     const rig = await createStoreRig({ documentFiles });
     rig.dispatch(deleteSong(rig.dispatch(duplicateSong(otherSong.id))));
     rig.dispatch(deleteSong(otherSong.id));
@@ -104,7 +108,7 @@ describe.each([
 
     expect(listPaths(documentFiles)).toEqual([
       ...Object.keys(otherSong.audioFiles).map(getAudioPath),
-      `songs/${otherSong.id}.1.json`,
+      expect.stringContaining(`songs/${otherSong.id}`),
     ]);
   });
 });

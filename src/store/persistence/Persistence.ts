@@ -1,9 +1,8 @@
 import type { AudioEngine } from '@/audio/AudioEngine';
 import type { Services } from '@/services/Services';
-import type { Settings } from '@/song/settings';
 import { AudioCleaner } from '@/storage/AudioCleaner';
 import { SettingsRepository } from '@/storage/SettingsRepository';
-import { SongRepository, type StoredLibrary } from '@/storage/SongRepository';
+import { SongRepository } from '@/storage/SongRepository';
 
 import { showNotice } from '../notices/noticeSlice';
 import { selectSessionAudioFileIds } from '../selectSessionAudioFileIds';
@@ -18,8 +17,8 @@ const SAVE_FAILED_MESSAGE =
 
 /** Keeps the document directory in step with the store. */
 export class Persistence {
-  private readonly songRepository: SongRepository;
-  private readonly settingsRepository: SettingsRepository;
+  readonly songRepository: SongRepository;
+  readonly settingsRepository: SettingsRepository;
   private readonly audioCleaner: AudioCleaner;
   private store!: AppStore;
   private trackedState!: RootState;
@@ -55,10 +54,6 @@ export class Persistence {
       this.isForeground = isForeground;
       this.saveChanges();
     });
-  }
-
-  load(): { settings: Settings; library: StoredLibrary } {
-    return { settings: this.settingsRepository.load(), library: this.songRepository.load() };
   }
 
   /**

@@ -1,9 +1,14 @@
+import { SongRepository } from '@/storage/SongRepository';
+
 import { createFakeServices } from '../../../dev/fake/createFakeServices';
 import { createStoreRig } from '../../../test/support/createStoreRig';
 import { createStoredLibrary, listNoticeMessages } from '../../../test/support/persistenceRig';
-import { listPaths, snapshotFiles } from '../../../test/support/storedSongs';
+import { createSongWithAudio, listPaths, snapshotFiles } from '../../../test/support/storedSongs';
 import { createAppStore } from '../createAppStore';
-import { renameSong } from '../library/songThunks';
+import { selectSongsByDate } from '../library/librarySelectors';
+import { deleteSong, renameSong } from '../library/songThunks';
+import { enterEditor } from '../transport/editorSession';
+import { tapRecord } from '../transport/recordingThunks';
 import { launchApp } from './launchApp';
 
 describe('launchApp', () => {
@@ -46,5 +51,69 @@ describe('launchApp', () => {
     const rig = await createStoreRig({ documentFiles });
     expect(listNoticeMessages(rig)).toEqual([expect.stringContaining('Couldn’t open your songs')]);
     expect(snapshotFiles(documentFiles)).toEqual(filesBefore);
+  });
+});
+
+describe('launchApp with a large library', () => {
+  const SONG_COUNT = 60;
+  let services;
+  let songs;
+  let app;
+
+  beforeEach(() => {
+    services = createFakeServices();
+    songs = Array.from({ length: SONG_COUNT }, (_, index) => ({
+      ...createSongWithAudio(services),
+      updatedAt: new Date(Date.UTC(2026, 0, SONG_COUNT - index)).toISOString(),
+    }));
+    const repository = new SongRepository(services.documentFiles);
+    songs.forEach((song) => repository.save(song));
+    app = createAppStore(services);
+  });
+
+  it('shows the top of the Song List at once, and the rest afterwards', async () => {
+    const launch = app.store.dispatch(launchApp());
+    expect(selectSongsByDate(app.store.getState())).toEqual(songs.slice(0, 24));
+
+    await launch;
+    expect(selectSongsByDate(app.store.getState())).toEqual(songs);
+  });
+
+  it('keeps what the user changes while the rest is loading', async () => {
+    const launch = app.store.dispatch(launchApp());
+    app.store.dispatch(renameSong(songs[0].id, 'Renamed'));
+    app.store.dispatch(deleteSong(songs[1].id));
+    await launch;
+
+    const [firstSong, ...otherSongs] = new SongRepository(services.documentFiles).load().songs;
+    expect(firstSong.name).toBe('Renamed');
+    expect(otherSongs).toEqual(songs.slice(2));
+  });
+
+  it('keeps audio that a deleted song shares with one that is not loaded yet', async () => {
+    const copy = { ...songs[0], id: 'old-copy', updatedAt: '2020-01-01T00:00:00.000Z' };
+    new SongRepository(services.documentFiles).save(copy);
+
+    const launch = app.store.dispatch(launchApp());
+    app.store.dispatch(deleteSong(songs[0].id));
+    await Promise.all([app.persistence.flush(), launch]);
+    expect(listPaths(services.documentFiles, 'audio/')).toHaveLength(2 * SONG_COUNT);
+  });
+
+  it('recovers a recording in a song that is far down the list', async () => {
+    const rig = await createStoreRig({ documentFiles: services.documentFiles });
+    const oldestSong = songs.at(-1);
+    await rig.dispatch(enterEditor(oldestSong.id));
+    const documentFiles = services.documentFiles.clone();
+    await rig.advance(300);
+    await rig.dispatch(tapRecord());
+    await rig.advance(1000);
+    // Starting the recording can save the song, which would move it to the top.
+    for (const [path, file] of services.documentFiles.clone().files) {
+      if (!path.startsWith('songs/')) documentFiles.files.set(path, file);
+    }
+
+    const relaunchedRig = await createStoreRig({ documentFiles });
+    expect(relaunchedRig.getState().library.songs[oldestSong.id].clips).toHaveLength(3);
   });
 });
