@@ -13,7 +13,7 @@ const TAP_NOISE_FRAME_COUNT = convertMillisecondsToFrames(150);
 const PRE_ATTACK_FRAME_COUNT = convertMillisecondsToFrames(2);
 
 // A note exceeds the trigger level. Its attack began where it first exceeded the attack level.
-const TRIGGER_LEVEL = { noiseRatio: 3, minMagnitude: 0.015 };
+const TRIGGER_LEVEL = { noiseRatio: 3, minMagnitude: 0.008 };
 const ATTACK_LEVEL = { noiseRatio: 1.3, minMagnitude: 0.001 };
 
 /** Finds the first note after a tap, above whatever steady noise the room has. */
