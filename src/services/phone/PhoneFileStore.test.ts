@@ -7,7 +7,7 @@ import { Directory } from 'expo-file-system';
 
 import { PhoneFileStore } from './PhoneFileStore';
 
-jest.mock('expo-file-system', () => require('../../../test/support/expoFileSystemMock'));
+jest.mock('expo-file-system', () => jest.requireActual('../../../test/support/expoFileSystemMock'));
 
 let rootPath;
 let files;
