@@ -1,3 +1,6 @@
+import { registerAacEncoder } from '@mediabunny/aac-encoder';
+import { AudioSample, AudioSampleSource, BufferTarget, Mp4OutputFormat, Output } from 'mediabunny';
+
 import type { AacEncoder, AudioCodec, DecodedAudio } from '@/audio/device/AudioDevice';
 import { SAMPLE_RATE } from '@/song/timing';
 
@@ -7,6 +10,8 @@ const AAC_BITS_PER_SECOND = 256_000;
 const CHANNEL_COUNT = 2;
 
 export function createBrowserCodec(cacheFiles: MemoryFileStore): AudioCodec {
+  // Chromium has no AAC encoder of its own on Linux.
+  registerAacEncoder();
   return {
     openDecoder: (cachePath) => openDecoder(cacheFiles.readBytes(cachePath).buffer),
     openAacEncoder: (cachePath) =>
@@ -42,12 +47,6 @@ async function openDecoder(fileBytes: ArrayBuffer): Promise<DecodedAudio> {
 }
 
 async function openAacEncoder(saveFile: (bytes: Uint8Array) => void): Promise<AacEncoder> {
-  // Chromium has no AAC encoder on Linux. This WebAssembly one is large, so it loads on first use.
-  const { AudioSample, AudioSampleSource, BufferTarget, Mp4OutputFormat, Output } =
-    await import('mediabunny');
-  const { registerAacEncoder } = await import('@mediabunny/aac-encoder');
-  registerAacEncoder();
-
   const target = new BufferTarget();
   const output = new Output({ format: new Mp4OutputFormat(), target });
   const source = new AudioSampleSource({ codec: 'aac', bitrate: AAC_BITS_PER_SECOND });
