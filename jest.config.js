@@ -16,7 +16,11 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     roots,
     testMatch: ['**/*.test.tsx'],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro takes this entry point on phones; Jest ignores the package's `react-native` field.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     transformIgnorePatterns,
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
   };

@@ -44,6 +44,7 @@ export function dragSlider(label, value, step = 1) {
       { state: State.ACTIVE, translationX },
       { state: State.END, translationX },
     ]);
+    await jest.advanceTimersByTimeAsync(0);
   });
 }
 

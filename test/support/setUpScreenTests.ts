@@ -14,6 +14,9 @@ jest.mock('expo-font', () => ({
   loadAsync: () => new Promise(() => {}),
 }));
 
+// The test renderer has no native views, and the bottom sheet warns about a view without a handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // The router's test library replaces Reanimated with a mock that the bottom sheet cannot run on.
 jest.requireActual('expo-router/testing-library');
 jest.dontMock('react-native-reanimated');
