@@ -35,7 +35,7 @@ export const SYMBOL_ICONS = {
   redo: ['arrow.uturn.forward', 'redo'],
   remove: ['minus', 'remove'],
   rename: ['pencil', 'edit'],
-  reset: ['arrow.counterclockwise', 'refresh'],
+  reset: ['arrow.counterclockwise', 'replay'],
   reverse: ['arrow.left.arrow.right', 'swap_horiz'],
   search: ['magnifyingglass', 'search'],
   selectAll: ['checkmark.circle', 'select_all'],

@@ -6,9 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { SongListScreen } from '../song-list/SongListScreen';
-import { useIsSplitLayout } from './useIsSplitLayout';
-
-const SIDEBAR_WIDTH = 340;
+import { SIDEBAR_WIDTH, useIsSplitLayout } from './useIsSplitLayout';
 
 /** The stack keeps its position in the tree, so rotating or resizing never remounts the editor. */
 export function RootLayout(): ReactElement {

@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+export const SIDEBAR_WIDTH = 340;
+
 const MIN_SPLIT_WIDTH = 768;
 /** A phone in landscape is wide enough, but lower than this. */
 const MIN_SPLIT_HEIGHT = 520;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,6 +10,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { calibrateLatency } from '@/store/transport/calibrationThunks';
 import { selectEngineStatus } from '@/store/transport/transportSelectors';
+import { resetCalibration } from '@/store/transport/transportSlice';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
@@ -24,9 +25,8 @@ interface CalibrationSheetProps {
 }
 
 export function CalibrationSheet({ isOpen, onClose }: CalibrationSheetProps): ReactElement {
-  const isMeasuring = useAppSelector((state) => state.transport.calibration.state === 'measuring');
   return (
-    <Sheet isOpen={isOpen} title="Calibrate latency" isDismissible={!isMeasuring} onClose={onClose}>
+    <Sheet isOpen={isOpen} title="Calibrate latency" onClose={onClose}>
       <CalibrationSteps onDone={onClose} />
     </Sheet>
   );
@@ -43,6 +43,10 @@ function CalibrationSteps({ onDone }: { onDone: () => void }): ReactElement {
   const isMeasuring = calibration.state === 'measuring';
   const hasFailed = calibration.state === 'failed';
   const isMicrophoneDenied = hasFailed && calibration.reason === 'microphoneDenied';
+  const startMeasurement = (): void => void dispatch(calibrateLatency());
+
+  // Closing the sheet also cancels a running measurement.
+  useEffect(() => () => void dispatch(resetCalibration()), [dispatch]);
 
   // Speech during the measurement would reach the microphone.
   useAnnouncement(isMeasuring ? undefined : `${title}. ${hint}`);
@@ -68,14 +72,14 @@ function CalibrationSteps({ onDone }: { onDone: () => void }): ReactElement {
         {isMicrophoneDenied && (
           <Button label="Open Settings" onPress={() => void services.openSystemSettings()} />
         )}
-        {calibration.state === 'measured' ? (
-          <Button label="Done" onPress={onDone} />
-        ) : (
+        {calibration.state === 'ready' && <Button label="Start" onPress={startMeasurement} />}
+        {isMeasuring && <Button label="Cancel" variant="secondary" onPress={onDone} />}
+        {calibration.state === 'measured' && <Button label="Done" onPress={onDone} />}
+        {hasFailed && (
           <Button
-            label={hasFailed ? 'Try Again' : 'Start'}
+            label="Try Again"
             variant={isMicrophoneDenied ? 'secondary' : 'primary'}
-            disabled={isMeasuring}
-            onPress={() => void dispatch(calibrateLatency())}
+            onPress={startMeasurement}
           />
         )}
       </View>

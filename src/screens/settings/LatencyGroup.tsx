@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import type { AudioRoute } from '@/audio/device/AudioDevice';
@@ -12,7 +13,6 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { updateSettings } from '@/store/settings/settingsSlice';
 import { clearCalibration } from '@/store/transport/calibrationThunks';
 import { selectEngineStatus, selectIsRecording } from '@/store/transport/transportSelectors';
-import { resetCalibration } from '@/store/transport/transportSlice';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { CalibrationSheet } from './CalibrationSheet';
@@ -41,15 +41,12 @@ export function LatencyGroup(): ReactElement {
   const measuredMs = useAppSelector(
     (state): number | undefined => state.settings.measuredRoundTripMsByRouteId[route.id],
   );
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The editor's offer for a new Bluetooth device links here with this parameter.
+  const { calibrate } = useLocalSearchParams();
+  const [isSheetOpen, setIsSheetOpen] = useState(calibrate === '1');
 
   const setOffset = (latencyOffsetMs: number): void => {
     dispatch(updateSettings({ latencyOffsetMs }));
-  };
-
-  const openSheet = (): void => {
-    dispatch(resetCalibration());
-    setIsSheetOpen(true);
   };
 
   return (
@@ -69,7 +66,7 @@ export function LatencyGroup(): ReactElement {
           title="Calibrate"
           subtitle={isRecording ? 'Finish the recording first' : undefined}
           disabled={isRecording}
-          onPress={openSheet}
+          onPress={() => setIsSheetOpen(true)}
         >
           <Icon name="chevronRight" size={18} color={colors.secondaryText} />
         </Row>

@@ -6,8 +6,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { useServices } from '@/services/ServicesContext';
 import type { Song } from '@/song/model';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { togglePreview } from '@/store/transport/playbackThunks';
+import { useAppSelector } from '@/store/hooks';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/ThemeContext';
 import { SPACING, TOUCH_TARGET } from '@/theme/tokens';
@@ -15,8 +14,6 @@ import { SPACING, TOUCH_TARGET } from '@/theme/tokens';
 import { describeSong } from './describeSong';
 import { navigateToSong } from './navigateToSong';
 import { SongWaveform } from './SongWaveform';
-
-const ROW_PADDING = 14;
 
 interface SongRowProps {
   song: Song;
@@ -28,7 +25,7 @@ interface SongRowProps {
   onOpenMenu: (songId: string) => void;
 }
 
-/** The play and menu buttons lie over the row instead of inside it, so screen readers reach them. */
+/** The row's button lies behind its content, because screen readers skip nested buttons. */
 export const SongRow = memo(function SongRow({
   song,
   now,
@@ -36,54 +33,45 @@ export const SongRow = memo(function SongRow({
   canPlay,
   onOpenMenu,
 }: SongRowProps): ReactElement {
-  const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const styles = useStyles();
   const { playHaptic } = useServices();
-  const isPlaying = useAppSelector((state) => state.transport.previewSongId === song.id);
   const isRecovered = useAppSelector((state) => state.library.recoveredSongIds.includes(song.id));
   const description = describeSong(song, now);
-  const hasPlayButton = canPlay && song.clips.length > 0;
 
   return (
-    <View>
+    <View style={styles.row}>
       <Pressable
         role="button"
         aria-label={`${song.name}, ${description}${isRecovered ? ', Recording recovered' : ''}`}
-        aria-disabled={isOpen}
+        accessibilityState={{ selected: isOpen }}
         onPress={isOpen ? undefined : () => navigateToSong(song.id)}
-        style={({ pressed }) => [styles.row, (pressed || isOpen) && styles.highlighted]}
-      >
-        <View style={styles.titles}>
-          <AppText variant="row" numberOfLines={2}>
-            {song.name}
-          </AppText>
-          <AppText variant="subtitle" color="secondaryText">
-            {description}
-          </AppText>
-          {isRecovered && (
-            <View style={styles.badge}>
-              <Icon name="keepLast" size={16} color={colors.accentText} />
-              <AppText variant="footnote" color="accentText" style={styles.badgeLabel}>
-                Recording recovered
-              </AppText>
-            </View>
-          )}
-        </View>
-        <SongWaveform song={song} isPlaying={isPlaying} hasPlayButton={hasPlayButton} />
-      </Pressable>
-      {hasPlayButton && (
-        <IconButton
-          icon={isPlaying ? 'stop' : 'play'}
-          label={`${isPlaying ? 'Stop' : 'Play'} ${song.name}`}
-          color={colors.text}
-          onPress={() => {
-            playHaptic('light');
-            void dispatch(togglePreview(song.id));
-          }}
-          style={styles.playButton}
-        />
-      )}
+        onLongPress={() => {
+          playHaptic('medium');
+          onOpenMenu(song.id);
+        }}
+        style={({ pressed }) => [
+          StyleSheet.absoluteFill,
+          (pressed || isOpen) && styles.highlighted,
+        ]}
+      />
+      <View aria-hidden style={styles.titles}>
+        <AppText variant="row" numberOfLines={2}>
+          {song.name}
+        </AppText>
+        <AppText variant="subtitle" color="secondaryText">
+          {description}
+        </AppText>
+        {isRecovered && (
+          <View style={styles.badge}>
+            <Icon name="keepLast" size={16} color={colors.accentText} />
+            <AppText variant="footnote" color="accentText" style={styles.badgeLabel}>
+              Recording recovered
+            </AppText>
+          </View>
+        )}
+      </View>
+      <SongWaveform song={song} canPlay={canPlay} />
       <IconButton
         icon="more"
         label={`Options for ${song.name}`}
@@ -96,12 +84,11 @@ export const SongRow = memo(function SongRow({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: ROW_PADDING },
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   highlighted: { backgroundColor: colors.fill },
-  titles: { gap: 2, marginRight: TOUCH_TARGET - SPACING.sm },
+  titles: { gap: 2, marginRight: TOUCH_TARGET - SPACING.sm, pointerEvents: 'none' },
   badge: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: 2 },
   badgeLabel: { flexShrink: 1, fontWeight: '500' },
-  playButton: { position: 'absolute', left: SPACING.lg, bottom: ROW_PADDING },
   menuButton: { position: 'absolute', right: 6, top: SPACING.md },
   separator: {
     position: 'absolute',
@@ -110,5 +97,6 @@ const useStyles = createThemedStyles((colors) => ({
     bottom: 0,
     height: StyleSheet.hairlineWidth,
     backgroundColor: colors.separator,
+    pointerEvents: 'none',
   },
 }));

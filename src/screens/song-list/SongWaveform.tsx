@@ -3,35 +3,55 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
 import { SongOverview } from '@/components/waveform/SongOverview';
+import { useServices } from '@/services/ServicesContext';
 import type { Song } from '@/song/model';
 import { getSongEndBeat } from '@/song/timing';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { togglePreview } from '@/store/transport/playbackThunks';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/tokens';
+import { useTheme } from '@/theme/ThemeContext';
+import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { usePlayhead } from '../editor/playhead/usePlayhead';
 
 interface SongWaveformProps {
   song: Song;
-  isPlaying: boolean;
-  /** Leaves room for the row's play button. */
-  hasPlayButton: boolean;
+  canPlay: boolean;
 }
 
-export function SongWaveform({ song, isPlaying, hasPlayButton }: SongWaveformProps): ReactElement {
+/** The overview of a song with its inline play button. Other touches pass through to the row. */
+export function SongWaveform({ song, canPlay }: SongWaveformProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { colors } = useTheme();
   const styles = useStyles();
+  const { playHaptic } = useServices();
+  const isPlaying = useAppSelector((state) => state.transport.previewSongId === song.id);
+  const hasClips = song.clips.length > 0;
+
   return (
-    <View aria-hidden style={[styles.well, hasPlayButton && styles.wellWithButton]}>
-      {song.clips.length === 0 ? (
-        <AppText variant="footnote" color="secondaryText">
-          Nothing recorded yet
-        </AppText>
-      ) : (
-        <View>
+    <View style={styles.well}>
+      <IconButton
+        icon={isPlaying ? 'stop' : 'play'}
+        label={`${isPlaying ? 'Stop' : 'Play'} ${song.name}`}
+        color={isPlaying ? colors.accent : colors.text}
+        disabled={!canPlay || !hasClips}
+        onPress={() => {
+          playHaptic('light');
+          void dispatch(togglePreview(song.id));
+        }}
+      />
+      <View style={styles.overview}>
+        {hasClips ? (
           <SongOverview song={song} />
-          {isPlaying && <PlayheadLine endBeat={getSongEndBeat(song)} />}
-        </View>
-      )}
+        ) : (
+          <AppText variant="footnote" color="secondaryText">
+            Nothing recorded yet
+          </AppText>
+        )}
+        {isPlaying && <PlayheadLine endBeat={getSongEndBeat(song)} />}
+      </View>
     </View>
   );
 }
@@ -47,14 +67,13 @@ function PlayheadLine({ endBeat }: { endBeat: number }): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   well: {
-    minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
     borderRadius: RADIUS.pill,
     backgroundColor: colors.card,
+    pointerEvents: 'box-none',
   },
-  wellWithButton: { paddingLeft: TOUCH_TARGET },
+  overview: { flex: 1, marginVertical: 6, marginRight: SPACING.md, pointerEvents: 'none' },
   playhead: {
     position: 'absolute',
     top: 0,
