@@ -41,13 +41,13 @@ test('a job with an already aborted signal does not start', async () => {
   expect(work).not.toHaveBeenCalled();
 });
 
-test('a timer runs before a job has worked for 8 ms', async () => {
+test('a pending task runs before a job has worked for 8 ms', async () => {
   let clockMs = 0;
   jest.spyOn(performance, 'now').mockImplementation(() => clockMs);
-  let timerMs = Infinity;
-  setTimeout(() => (timerMs = clockMs), 0);
+  let taskMs = Infinity;
+  setImmediate(() => (taskMs = clockMs));
   await runJob({}, async (job) => {
     for (; clockMs < 30; clockMs += 1) await job.completeWork(1);
   });
-  expect(timerMs).toBeLessThan(8);
+  expect(taskMs).toBeLessThan(8);
 });

@@ -1,5 +1,7 @@
-/** A slice ends with the first step that passes this time. Steps are sized to take under 3 ms. */
-const SLICE_BUDGET_MS = 4;
+import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
+
+/** A slice ends when a step as long as the last one would pass this time. Steps take about 2 ms. */
+const SLICE_BUDGET_MS = 5;
 
 export interface JobOptions {
   signal?: AbortSignal;
@@ -26,6 +28,14 @@ export class JobCancelledError extends Error {
   }
 }
 
+/**
+ * Waits until pending events and React's updates have run. A timer would not do: on a phone it
+ * waits for the next display frame, and on Android it stops in the background.
+ */
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => unstable_scheduleCallback(unstable_LowPriority, () => resolve()));
+}
+
 /** Runs `work` on the JavaScript thread in slices, between which playback and the UI run. */
 export async function runJob<Result>(
   { signal, onProgress }: JobOptions,
@@ -34,6 +44,7 @@ export async function runJob<Result>(
   let fraction = 0;
   let remainingUnitCount = 0;
   let sliceStartMs = performance.now();
+  let stepStartMs = sliceStartMs;
 
   function throwIfCancelled(): void {
     if (signal?.aborted) throw new JobCancelledError();
@@ -49,9 +60,12 @@ export async function runJob<Result>(
       onProgress?.(fraction);
     }
     remainingUnitCount = Math.max(0, remainingUnitCount - unitCount);
-    if (performance.now() - sliceStartMs >= SLICE_BUDGET_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceStartMs = performance.now();
+    const nowMs = performance.now();
+    const nextStepEndMs = nowMs + (nowMs - stepStartMs);
+    stepStartMs = nowMs;
+    if (nextStepEndMs - sliceStartMs > SLICE_BUDGET_MS) {
+      await yieldToEventLoop();
+      sliceStartMs = stepStartMs = performance.now();
     }
     throwIfCancelled();
   }

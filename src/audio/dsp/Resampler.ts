@@ -1,21 +1,11 @@
-/** Filter length in frames of the lower of the two rates. */
-const BASE_TAP_COUNT = 32;
-/** Fractional positions per frame of the lower rate. Rounding to them is 80 dB down at 10 kHz. */
-const BASE_PHASE_COUNT = 4096;
-/** Center of the transition band, relative to the lower Nyquist limit, at which the band ends. */
-const CUTOFF = 0.85;
-const WINDOW_SHAPE = 7.5;
-const TAPS_PER_ITERATION = 8;
+import { getSincFilter, type SincFilter } from './SincFilter';
 
 /** Converts a mono stream with a windowed-sinc filter. Output frame n is the input at n / ratio. */
 export class Resampler {
   /** Input frames that contribute to one output frame; 0 at ratio 1, which is not filtered. */
   readonly tapCount: number;
   private readonly ratio: number;
-  private readonly bandwidth: number;
-  private readonly phaseCount: number;
-  /** By phase, computed on first use: a ratio of small integers needs only a few. */
-  private readonly kernels: (number[] | undefined)[];
+  private readonly filter: SincFilter;
   /** The input that later output frames depend on. */
   private history: Float32Array;
   private historyStartFrame: number;
@@ -27,13 +17,20 @@ export class Resampler {
       throw new RangeError(`ratio must be positive and finite, got ${ratio}`);
     }
     this.ratio = ratio;
-    this.bandwidth = Math.min(1, ratio);
-    const iterationCount = Math.ceil(BASE_TAP_COUNT / this.bandwidth / TAPS_PER_ITERATION);
-    this.tapCount = ratio === 1 ? 0 : iterationCount * TAPS_PER_ITERATION;
-    this.phaseCount = Math.ceil(BASE_PHASE_COUNT * this.bandwidth);
-    this.kernels = new Array(this.phaseCount + 1).fill(undefined);
+    this.filter = getSincFilter(ratio);
+    this.tapCount = ratio === 1 ? 0 : this.filter.tapCount;
     this.history = new Float32Array(this.tapCount / 2);
     this.historyStartFrame = -this.history.length;
+  }
+
+  /** Optional: computes all kernels, one per iteration, so that `process` takes an even time. */
+  *prepareKernels(): Generator<void> {
+    if (this.ratio === 1) return;
+    for (let phase = 0; phase <= this.filter.phaseCount; phase++) {
+      if (this.filter.kernels[phase]) continue;
+      this.filter.getKernel(phase);
+      yield;
+    }
   }
 
   /** Before `process`: the `tapCount / 2` frames that precede the stream instead of silence. */
@@ -68,14 +65,15 @@ export class Resampler {
   }
 
   private convolve(input: Float32Array, output: Float32Array): void {
-    const { ratio, tapCount, phaseCount, kernels, outputFrameCount } = this;
+    const { ratio, filter, outputFrameCount } = this;
+    const { tapCount, phaseCount, kernels } = filter;
     const firstTapOffset = 1 - tapCount / 2 - this.historyStartFrame;
     const frameCount = output.length;
     for (let frame = 0; frame < frameCount; frame++) {
       const position = (outputFrameCount + frame) / ratio;
       const inputFrame = Math.floor(position);
       const phase = ((position - inputFrame) * phaseCount + 0.5) | 0;
-      const kernel = (kernels[phase] ??= this.createKernel(phase / phaseCount));
+      const kernel = kernels[phase] ?? filter.getKernel(phase);
       let sum = 0;
       for (let tap = 0, i = inputFrame + firstTapOffset; tap < tapCount; tap += 8, i += 8) {
         sum +=
@@ -90,20 +88,5 @@ export class Resampler {
       }
       output[frame] = sum;
     }
-  }
-
-  /** A sinc under an exponential-of-semicircle window, which is close to a Kaiser window. */
-  private createKernel(fraction: number): number[] {
-    const halfTapCount = this.tapCount / 2;
-    const cutoff = CUTOFF * this.bandwidth;
-    const kernel: number[] = [];
-    for (let tap = 0; tap < this.tapCount; tap++) {
-      const distance = tap + 1 - halfTapCount - fraction;
-      const angle = Math.PI * cutoff * distance;
-      const semicircle = Math.sqrt(1 - (distance / halfTapCount) ** 2);
-      const window = Math.exp(WINDOW_SHAPE * (semicircle - 1));
-      kernel.push(cutoff * window * (angle === 0 ? 1 : Math.sin(angle) / angle));
-    }
-    return kernel;
   }
 }

@@ -3,11 +3,15 @@ export interface MixSource {
   gain: number;
 }
 
-// The interpreter's time goes into typed-array accesses, so several sources share one loop.
+const GROUP_SIZE = 4;
 
-function addFourSources(output: Float32Array, sources: MixSource[]): void {
-  const [a, b, c, d] = sources.map((source) => source.samples);
-  const [gainA, gainB, gainC, gainD] = sources.map((source) => source.gain);
+/**
+ * The interpreter's time goes into typed-array accesses, so four sources share one pass over
+ * `output`. With fewer, the first stands in for the rest at gain 0.
+ */
+function addGroup(output: Float32Array, group: MixSource[]): void {
+  const [a, b, c = a, d = a] = group.map((source) => source.samples);
+  const [gainA, gainB, gainC = 0, gainD = 0] = group.map((source) => source.gain);
   const frameCount = output.length;
   for (let i = 0; i < frameCount; i++) {
     output[i] += a[i] * gainA + b[i] * gainB + c[i] * gainC + d[i] * gainD;
@@ -19,14 +23,14 @@ function addSource(output: Float32Array, { samples, gain }: MixSource): void {
   for (let i = 0; i < frameCount; i++) output[i] += samples[i] * gain;
 }
 
-/** Returns the sum of `sources` in a new array. */
+/** Returns the sum of `sources` in a new array. A single source at gain 1 is only copied. */
 export function mixSources(sources: MixSource[], frameCount: number): Float32Array {
   const output = new Float32Array(frameCount);
-  let index = 0;
-  if (sources[0]?.gain === 1) output.set(sources[index++].samples);
-  for (; index + 4 <= sources.length; index += 4) {
-    addFourSources(output, sources.slice(index, index + 4));
+  for (let index = 0; index < sources.length; index += GROUP_SIZE) {
+    const group = sources.slice(index, index + GROUP_SIZE);
+    if (group.length > 1) addGroup(output, group);
+    else if (index === 0 && group[0].gain === 1) output.set(group[0].samples);
+    else addSource(output, group[0]);
   }
-  for (; index < sources.length; index++) addSource(output, sources[index]);
   return output;
 }

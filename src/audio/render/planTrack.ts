@@ -64,17 +64,6 @@ export function findOverlappingClips(
   return clips.filter((clip) => clip.startFrame < endFrame && clip.endFrame > startFrame);
 }
 
-/** Keeps the clips between two frames, and those that can continue one across the range's wrap. */
-export function narrowPlan(plan: TrackPlan, startFrame: number, endFrame: number): TrackPlan {
-  const { startFrame: rangeStartFrame, endFrame: rangeEndFrame } = plan.range;
-  const clips = plan.clips.filter((clip) =>
-    clip.startFrame >= endFrame
-      ? clip.endFrame === rangeEndFrame
-      : clip.endFrame > startFrame || clip.startFrame === rangeStartFrame,
-  );
-  return { ...plan, clips };
-}
-
 /**
  * The frame of the file that sounds at timeline frame `frame`. It is counted from where the file's
  * start falls on the timeline, which trimming and splitting do not move.

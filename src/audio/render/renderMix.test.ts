@@ -245,3 +245,15 @@ test('a WAV file above 4 GB is refused', async () => {
   rig.song.clips[0].startBeat = 7 * 60 * 120;
   await expect(rig.mix()).rejects.toMatchObject({ userMessage: expect.stringContaining('4 GB') });
 });
+
+test('a long mixdown has the samples of one block of the whole song', async () => {
+  const rig = createRenderRig();
+  const file = rig.addFile([sampleSignal(createTone(440, 0.4), 0.5)], { cyclic: true });
+  for (let beat = 0; beat < 24; beat++) {
+    rig.addClip(file, { startBeat: beat });
+    rig.addClip(file, { startBeat: beat * 0.97, durationSec: 0.3, reversed: true, trackIndex: 1 });
+  }
+  const [expectedSamples] = rig.render(0, 12 * 48_000);
+  const [samples] = await rig.mix();
+  expect(measureMaxDifference(samples, expectedSamples)).toBeLessThanOrEqual(0.5 / 32_768);
+});

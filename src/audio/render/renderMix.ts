@@ -1,9 +1,15 @@
 import type { Job, JobOptions } from '@/jobs/runJob';
 import { UserFacingError } from '@/jobs/UserFacingError';
-import { getTrackClips } from '@/song/clips';
+import { getClipsByIds, getTrackClips } from '@/song/clips';
 import { getTrackGain } from '@/song/mixing';
 import type { Clip, Song, Track } from '@/song/model';
-import { convertBeatsToFrames, getSongEndBeat, getSongLengthSec } from '@/song/timing';
+import {
+  type BeatRange,
+  convertBeatsToFrames,
+  convertBeatsToSeconds,
+  getClipsBeatRange,
+  getSongEndBeat,
+} from '@/song/timing';
 import { createSafeFileName } from '@/storage/fileNames';
 import type { FileStore } from '@/storage/FileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
@@ -41,22 +47,35 @@ interface MixPart {
   clips: Clip[];
 }
 
-/** A selection is moved to beat 0, so that a loop has the same frame count wherever it lies. */
-function getScopeSong(scope: MixScope): Song {
+function getScopeClips(scope: MixScope): Clip[] {
   const { song } = scope;
-  if (scope.kind !== 'selection') return song;
-  const clipIds = new Set(scope.clipIds);
-  const clips = song.clips.filter((clip) => clipIds.has(clip.id));
-  const firstBeat = clips.reduce((beat, clip) => Math.min(beat, clip.startBeat), Infinity);
-  return {
-    ...song,
-    clips: clips.map((clip) => ({ ...clip, startBeat: clip.startBeat - firstBeat })),
-  };
+  return scope.kind === 'selection' ? getClipsByIds(song, scope.clipIds) : song.clips;
+}
+
+function getScopeBeatRange({ song, kind }: MixScope, clips: Clip[]): BeatRange {
+  if (clips.length === 0) return { startBeat: 0, endBeat: 0 };
+  const beatRange = getClipsBeatRange(clips, song.baseTempoBpm);
+  return kind === 'selection' ? beatRange : { ...beatRange, startBeat: 0 };
 }
 
 /** 0 when the scope has no clips. */
 export function getMixDurationSec(scope: MixScope): number {
-  return getSongLengthSec(getScopeSong(scope));
+  const { startBeat, endBeat } = getScopeBeatRange(scope, getScopeClips(scope));
+  return convertBeatsToSeconds(endBeat - startBeat, scope.song.tempoBpm);
+}
+
+/** Moves the scope's start to beat 0, so that a loop has the same frame count wherever it lies. */
+async function extractScopeSong(job: Job, scope: MixScope): Promise<Song> {
+  const clips = getScopeClips(scope);
+  const { startBeat } = getScopeBeatRange(scope, clips);
+  await job.completeWork(0);
+  if (startBeat === 0) return { ...scope.song, clips };
+  const movedClips: Clip[] = [];
+  for (const clip of clips) {
+    movedClips.push({ ...clip, startBeat: clip.startBeat - startBeat });
+    await job.completeWork(0);
+  }
+  return { ...scope.song, clips: movedClips };
 }
 
 function listStems(song: Song): MixPart[] {
@@ -111,13 +130,13 @@ export function renderMix(
   options: JobOptions,
 ): Promise<MixResult> {
   const { kind } = scope;
-  const song = getScopeSong(scope);
   const { cacheFiles } = context;
   const { mimeType, bytesPerFrame } = MIX_FORMATS[format];
   const getVolume = (track: Track): number =>
-    kind === 'song' ? getTrackGain(track, song.tracks) : track.volume;
+    kind === 'song' ? getTrackGain(track, scope.song.tracks) : track.volume;
 
   return runReadingJob(context.documentFiles, options, async (job, reader) => {
+    const song = await extractScopeSong(job, scope);
     const endBeat = getSongEndBeat(song);
     const sourceFrameCount = convertBeatsToFrames(endBeat, song.baseTempoBpm);
     if (sourceFrameCount === 0) {

@@ -9,7 +9,6 @@ import {
   findOverlappingClips,
   getSourceFrame,
   MAX_ROUNDING_FRAME_COUNT,
-  narrowPlan,
   needsFadeIn,
   needsFadeOut,
   type PlannedClip,
@@ -106,6 +105,22 @@ function findNextEdgeFrame(clips: PlannedClip[], frame: number, endFrame: number
 }
 
 /**
+ * A plan that renders the given frames like `plan`. It keeps the clips that sound there or can
+ * continue one that does, also across the range's wrap.
+ */
+export function narrowPlan(plan: TrackPlan, startFrame: number, endFrame: number): TrackPlan {
+  const { range } = plan;
+  const nearStartFrame = startFrame - EDGE_FADE_FRAME_COUNT;
+  const nearEndFrame = endFrame + EDGE_FADE_FRAME_COUNT;
+  const clips = plan.clips.filter((clip) =>
+    clip.startFrame >= nearEndFrame
+      ? clip.endFrame === range.endFrame
+      : clip.endFrame > nearStartFrame || clip.startFrame === range.startFrame,
+  );
+  return { ...plan, clips };
+}
+
+/**
  * Renders timeline frames at the natural rate into new arrays. Frames outside the plan's range are
  * silent, and the samples do not depend on how a range is divided into blocks.
  */
@@ -116,11 +131,7 @@ export function renderTrackBlock(
   reader: AudioFileReader,
 ): PcmBlock {
   const endFrame = startFrame + frameCount;
-  const nearbyPlan = narrowPlan(
-    plan,
-    startFrame - EDGE_FADE_FRAME_COUNT,
-    endFrame + EDGE_FADE_FRAME_COUNT,
-  );
+  const nearbyPlan = narrowPlan(plan, startFrame, endFrame);
   const clips = findOverlappingClips(nearbyPlan.clips, startFrame, endFrame);
   let output: PcmBlock | undefined;
   let spanStartFrame = startFrame;

@@ -14,8 +14,12 @@ export interface WavEncoding {
   bytesPerSample: number;
 }
 
-/** The header of a 48 kHz file. `frameCount` is Infinity while the length is unknown. */
-export function createWavHeader(encoding: WavEncoding, frameCount: number): Uint8Array {
+/** `frameCount` is Infinity while the length is unknown. */
+export function createWavHeader(
+  encoding: WavEncoding,
+  frameCount: number,
+  sampleRate = SAMPLE_RATE,
+): Uint8Array {
   const bytesPerFrame = encoding.channelCount * encoding.bytesPerSample;
   const dataByteCount = frameCount * bytesPerFrame;
   const bytes = new Uint8Array(WAV_HEADER_BYTE_COUNT);
@@ -26,8 +30,8 @@ export function createWavHeader(encoding: WavEncoding, frameCount: number): Uint
   view.setUint32(16, 16, true);
   view.setUint16(20, encoding.formatTag, true);
   view.setUint16(22, encoding.channelCount, true);
-  view.setUint32(24, SAMPLE_RATE, true);
-  view.setUint32(28, SAMPLE_RATE * bytesPerFrame, true);
+  view.setUint32(24, sampleRate, true);
+  view.setUint32(28, sampleRate * bytesPerFrame, true);
   view.setUint16(32, bytesPerFrame, true);
   view.setUint16(34, encoding.bytesPerSample * 8, true);
   bytes.set(strToU8('data'), 36);
