@@ -7,6 +7,9 @@ import { DISABLED_OPACITY, PRESSED_OPACITY, RADIUS, SPACING, TOUCH_TARGET } from
 
 import { AppText } from './AppText';
 
+/** More pills than this would be narrower than a touch target, so they take two lines. */
+const MAX_COLUMN_COUNT = 6;
+
 interface PillGroupProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; disabled?: boolean }[];
@@ -28,7 +31,9 @@ export function PillGroup<Value>({
   const styles = useStyles();
   const { playHaptic } = useServices();
   // Pills are equally wide unless a label needs more; the remainder is left for the gaps.
-  const minWidth = `${Math.floor(100 / options.length) - 3}%` as const;
+  const columnCount =
+    options.length > MAX_COLUMN_COUNT ? Math.ceil(options.length / 2) : options.length;
+  const minWidth = `${Math.floor(100 / columnCount) - 3}%` as const;
 
   return (
     <View style={styles.group}>
@@ -43,7 +48,7 @@ export function PillGroup<Value>({
           const isDisabled = disabled || option.disabled;
           return (
             <Pressable
-              key={option.label}
+              key={String(option.value)}
               role="radio"
               aria-label={option.label}
               aria-checked={isSelected}
@@ -80,6 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   pill: {
     flexGrow: 1,
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import { HeaderButton } from '@/components/HeaderButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -13,14 +13,18 @@ import { requestUndo } from '@/store/transport/recordingThunks';
 import { RECORD_MODE_LABELS } from './labels';
 import type { EditorSheet } from './sheets/editorSheet';
 
-interface EditorHeaderProps {
-  song: Song;
+interface EditorHeaderProps extends Pick<Song, 'name' | 'timeSignature'> {
   onOpenSheet: (sheet: EditorSheet) => void;
   /** Shown between the title and the buttons. */
   children?: ReactNode;
 }
 
-export function EditorHeader({ song, onOpenSheet, children }: EditorHeaderProps): ReactElement {
+export const EditorHeader = memo(function EditorHeader({
+  name,
+  timeSignature,
+  onOpenSheet,
+  children,
+}: EditorHeaderProps): ReactElement {
   const dispatch = useAppDispatch();
   const { recordMode, snapEnabled } = useAppSelector(selectSettings);
   const selectedClipCount = useAppSelector((state) => state.editor.selectedClipIds.length);
@@ -30,10 +34,10 @@ export function EditorHeader({ song, onOpenSheet, children }: EditorHeaderProps)
   const subtitle =
     selectedClipCount > 0
       ? `${formatClipCount(selectedClipCount)} selected`
-      : `${song.timeSignature} · ${RECORD_MODE_LABELS[recordMode]} · Snap ${snapEnabled ? 'on' : 'off'}`;
+      : `${timeSignature} · ${RECORD_MODE_LABELS[recordMode]} · Snap ${snapEnabled ? 'on' : 'off'}`;
 
   return (
-    <ScreenHeader title={song.name} subtitle={subtitle}>
+    <ScreenHeader title={name} subtitle={subtitle}>
       {children}
       <HeaderButton
         icon="undo"
@@ -50,4 +54,4 @@ export function EditorHeader({ song, onOpenSheet, children }: EditorHeaderProps)
       <HeaderButton icon="more" label="Song options" onPress={() => onOpenSheet('songOptions')} />
     </ScreenHeader>
   );
-}
+});

@@ -8,6 +8,7 @@ import { selectOpenSong } from '@/store/editor/editorSelectors';
 import { useAppSelector } from '@/store/hooks';
 import { selectSongById } from '@/store/library/librarySelectors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
+import { SPACING } from '@/theme/tokens';
 
 import { SongEditor } from './SongEditor';
 import { useEditorSession } from './useEditorSession';
@@ -22,9 +23,9 @@ export function EditorScreen({ songId }: { songId: string }): ReactElement {
   useEditorSession(songId);
 
   const safeAreaPadding = {
-    paddingTop: insets.top,
+    paddingTop: Math.max(insets.top, SPACING.xs),
     paddingRight: insets.right,
-    paddingBottom: insets.bottom,
+    paddingBottom: Math.max(insets.bottom, SPACING.xs),
     paddingLeft: insets.left,
   };
   return (

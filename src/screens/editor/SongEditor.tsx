@@ -47,7 +47,7 @@ export function SongEditor({ song }: { song: Song }): ReactElement {
 
   return (
     <>
-      <EditorHeader song={song} onOpenSheet={setSheet}>
+      <EditorHeader name={song.name} timeSignature={song.timeSignature} onOpenSheet={setSheet}>
         {isColumnLayout && <View style={styles.headerTools}>{tools}</View>}
       </EditorHeader>
       <View style={[styles.fill, isColumnLayout && styles.row]}>
@@ -61,7 +61,15 @@ export function SongEditor({ song }: { song: Song }): ReactElement {
           <CountInOverlay song={song} playhead={playhead} />
         </View>
         {!isColumnLayout && tools}
-        <Transport song={song} playhead={playhead} layout={layout} />
+        <Transport
+          playhead={playhead}
+          layout={layout}
+          tempoBpm={song.tempoBpm}
+          baseTempoBpm={song.baseTempoBpm}
+          timeSignature={song.timeSignature}
+          loopEnabled={song.loopEnabled}
+          loopStartBeat={song.loopStartBeat}
+        />
       </View>
       <EditorSheets song={song} sheet={sheet} onChangeSheet={setSheet} />
     </>

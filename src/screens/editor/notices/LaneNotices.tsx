@@ -52,7 +52,7 @@ export function LaneNotices({ song }: { song: Song }): ReactElement {
             label: 'Calibrate',
             onPress: () => {
               calibrationOffer.dismiss();
-              router.push('/settings');
+              router.push('/settings?calibrate=1');
             },
           }}
           onDismiss={calibrationOffer.dismiss}

@@ -7,7 +7,7 @@ import { formatBarCount } from '../labels';
 
 export interface RecordingHint {
   message: string;
-  /** The step of the first loop, 1 to 3; absent while the recording waits for something. */
+  /** The step of the first loop, 1 to 3; absent for any other hint. */
   stepNumber?: number;
 }
 
@@ -25,11 +25,11 @@ function getFirstLoopHint(
     return { message, stepNumber: 2 };
   }
   if (recording) return null;
-  if (song.clips.length === 0) return { message: 'Tap Record and play', stepNumber: 1 };
+  if (recordMode === 'linear')
+    return song.clips.length === 0 ? { message: 'Tap Record to start' } : null;
+  if (song.clips.length === 0) return { message: 'Tap Record to start a loop', stepNumber: 1 };
   const isFirstLoopPlaying = song.clips.length === 1 && song.loopEnabled && mode === 'playing';
-  return isFirstLoopPlaying && recordMode === 'loop'
-    ? { message: 'Tap Record to add a layer', stepNumber: 3 }
-    : null;
+  return isFirstLoopPlaying ? { message: 'Tap Record to add a layer', stepNumber: 3 } : null;
 }
 
 /** What the recording waits for, or else the next step of the first loop. */
@@ -40,7 +40,8 @@ export function getRecordingHint(
 ): RecordingHint | null {
   if (status.mode === 'countIn') return null;
   if (status.mode === 'awaitingSound') return { message: 'Waiting for your first note' };
-  if (status.mode === 'awaitingBoundary') return { message: 'Recording starts at the section' };
+  if (status.mode === 'awaitingBoundary')
+    return { message: 'Recording starts with the new section' };
   const recording = status.recordings.at(-1);
   if (recording?.isClosing && recording.kind !== 'linear' && settings.snapEnabled) {
     return { message: 'Keep playing to the beat' };

@@ -60,17 +60,17 @@ export function MergeForm({ song, selectedClips, onDone }: MergeFormProps): Reac
         ))}
       </Group>
       <PillGroup
-        label="Target track"
+        label="Merge into"
         options={song.tracks.map((track) => ({
           value: track.id,
-          label: String(track.index + 1),
+          label: track.name,
           disabled: !targets.includes(track),
         }))}
         value={target?.id ?? null}
         onChange={setChosenTargetId}
       />
       <Button
-        label={canMerge ? `Merge into ${target.name}` : 'Merge'}
+        label={canMerge ? `Merge ${sources.length} Tracks` : 'Merge'}
         disabled={!canMerge}
         onPress={() => {
           if (!canMerge) return;

@@ -23,7 +23,7 @@ function describeMuteAndSolo({ song, kind }: MixScope): string[] {
   if (mutedTracks.length + soloedTracks.length === 0) return [];
   if (kind !== 'song') return ['Mute and solo are ignored.'];
   const lines = [];
-  if (soloedTracks.length > 0) lines.push(`Only the soloed tracks: ${joinNames(soloedTracks)}`);
+  if (soloedTracks.length > 0) lines.push(`Soloed: ${joinNames(soloedTracks)}`);
   if (mutedTracks.length > 0) lines.push(`Muted and left out: ${joinNames(mutedTracks)}`);
   return lines;
 }

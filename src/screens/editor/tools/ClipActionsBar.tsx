@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import {
@@ -21,7 +21,9 @@ interface ClipActionsBarProps {
 }
 
 /** Replaces the tool strip while clips are selected, at the same height. */
-export function ClipActionsBar({ onOpenSheet }: ClipActionsBarProps): ReactElement {
+export const ClipActionsBar = memo(function ClipActionsBar({
+  onOpenSheet,
+}: ClipActionsBarProps): ReactElement {
   const dispatch = useAppDispatch();
   const styles = useStyles();
 
@@ -40,7 +42,7 @@ export function ClipActionsBar({ onOpenSheet }: ClipActionsBarProps): ReactEleme
       <ToolButton icon="more" label="More" onPress={() => onOpenSheet('clipActions')} />
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   bar: {

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import type { IconName } from '@/components/icons';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/ThemeContext';
-import { RADIUS, TOUCH_TARGET } from '@/theme/tokens';
+import { RADIUS } from '@/theme/tokens';
 
 export const TOOL_BAR_HEIGHT = 56;
 
@@ -32,7 +32,7 @@ export function ToolButton({ icon, label, ...pressableProps }: ToolButtonProps):
       <AppText
         variant="toolLabel"
         color={isDisabled ? 'disabled' : 'secondaryText'}
-        numberOfLines={1}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -42,14 +42,14 @@ export function ToolButton({ icon, label, ...pressableProps }: ToolButtonProps):
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: TOUCH_TARGET,
+    flex: 1,
     height: 48,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
     borderRadius: RADIUS.tool,
   },
+  // Wider than the button, so that a long label in large text stays on one line.
+  label: { width: 96, textAlign: 'center', pointerEvents: 'none' },
   pressed: { backgroundColor: colors.fill },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/services/ServicesContext';
@@ -20,7 +20,10 @@ interface ToolStripProps {
 }
 
 /** The tools that need no selection. */
-export function ToolStrip({ hasBorders, onOpenSheet }: ToolStripProps): ReactElement {
+export const ToolStrip = memo(function ToolStrip({
+  hasBorders,
+  onOpenSheet,
+}: ToolStripProps): ReactElement {
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const { playHaptic } = useServices();
@@ -68,14 +71,14 @@ export function ToolStrip({ hasBorders, onOpenSheet }: ToolStripProps): ReactEle
       />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   strip: {
     height: TOOL_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
   },
   borders: {
     borderTopWidth: StyleSheet.hairlineWidth,

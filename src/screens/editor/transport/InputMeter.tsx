@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -15,7 +15,11 @@ import { useSharedState } from '../useSharedState';
 const METER_RANGE_DB = 48;
 const ICON_SIZE = 14;
 
-export function InputMeter({ playhead }: { playhead: Playhead }): ReactElement {
+export const InputMeter = memo(function InputMeter({
+  playhead,
+}: {
+  playhead: Playhead;
+}): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const isInputOpen = useAppSelector((state) => selectEngineStatus(state).isInputOpen);
@@ -52,7 +56,7 @@ export function InputMeter({ playhead }: { playhead: Playhead }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   meter: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 3, paddingHorizontal: 6 },

@@ -54,7 +54,7 @@ export function PositionDisplay({ beat, timeSignature }: PositionDisplayProps): 
         {Array.from({ length: beatsPerBar }, (_, index) => (
           <View
             key={index}
-            testID="beat dot"
+            testID="beat-dot"
             style={[
               styles.dot,
               index === beatIndex && (isRecording ? styles.recordingDot : styles.currentDot),

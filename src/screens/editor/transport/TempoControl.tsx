@@ -20,12 +20,14 @@ const CAPTION_PROPS = {
   maxFontSizeMultiplier: 1.1,
 } as const;
 
-export function TempoControl({ song }: { song: Song }): ReactElement {
+export function TempoControl({
+  tempoBpm,
+  baseTempoBpm,
+}: Pick<Song, 'tempoBpm' | 'baseTempoBpm'>): ReactElement {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const { playHaptic } = useServices();
   const isRecording = useAppSelector(selectIsRecording);
-  const { tempoBpm, baseTempoBpm } = song;
 
   return (
     <View>
@@ -38,7 +40,7 @@ export function TempoControl({ song }: { song: Song }): ReactElement {
           {formatTempo(tempoBpm)}
         </AppText>
         <AppText {...CAPTION_PROPS} color="secondaryText" style={styles.pitch}>
-          {formatPitchShift(song)}
+          {formatPitchShift({ tempoBpm, baseTempoBpm })}
         </AppText>
       </View>
       <View style={styles.controls}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HeaderButton } from '@/components/HeaderButton';
@@ -21,13 +21,20 @@ import { PositionDisplay } from './PositionDisplay';
 import { RecordButton } from './RecordButton';
 import { TempoControl } from './TempoControl';
 
-interface TransportProps {
-  song: Song;
+/** Single fields instead of the song, so that an edit or a volume drag does not render it. */
+interface TransportProps extends Pick<
+  Song,
+  'tempoBpm' | 'baseTempoBpm' | 'timeSignature' | 'loopEnabled' | 'loopStartBeat'
+> {
   playhead: Playhead;
   layout: EditorLayout;
 }
 
-export function Transport({ song, playhead, layout }: TransportProps): ReactElement {
+export const Transport = memo(function Transport({
+  playhead,
+  layout,
+  ...song
+}: TransportProps): ReactElement {
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const { metronomeEnabled, countInEnabled } = useAppSelector(selectSettings);
@@ -39,7 +46,7 @@ export function Transport({ song, playhead, layout }: TransportProps): ReactElem
       <SectionButton direction={1} disabled={!song.loopEnabled} />
     </View>
   );
-  const tempo = <TempoControl song={song} />;
+  const tempo = <TempoControl tempoBpm={song.tempoBpm} baseTempoBpm={song.baseTempoBpm} />;
   const record = <RecordButton loopProgress={playhead.loopProgress} />;
   const metronome = (
     <ToggleButton
@@ -113,7 +120,7 @@ export function Transport({ song, playhead, layout }: TransportProps): ReactElem
       {buttons}
     </View>
   );
-}
+});
 
 interface ToggleButtonProps {
   icon: IconName;
