@@ -76,6 +76,11 @@ describe('importBackup', () => {
     expect(await mixSong(rig, restoredSongId)).toEqual(expectedMix);
   });
 
+  it('names the song as a copy if the original is in the library', async () => {
+    await transferSong(rig);
+    expect(listSongs(rig).map(({ name }) => name)).toEqual(['Stored song', 'Stored song copy']);
+  });
+
   it('deletes the picked copy', async () => {
     const otherRig = await createStoreRig();
     await transferSong(otherRig);

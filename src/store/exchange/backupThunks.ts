@@ -2,9 +2,10 @@ import { BACKUP_MIME_TYPE } from '@/backup/backupFormat';
 import { restoreBackup } from '@/backup/restoreBackup';
 import { writeBackup } from '@/backup/writeBackup';
 import type { JobOptions } from '@/jobs/runJob';
+import { createCopyName } from '@/song/songNames';
 
 import { type JobOutcome, runStoreJob } from '../jobs/jobThunks';
-import { selectSongById } from '../library/librarySelectors';
+import { selectSongById, selectSongNames } from '../library/librarySelectors';
 import { addSong } from '../library/librarySlice';
 import { showNotice } from '../notices/noticeSlice';
 import type { AppThunk } from '../types';
@@ -33,7 +34,7 @@ export function exportBackup(songId: string): AppThunk<Promise<JobOutcome>> {
 
 /** Lets the user pick a backup and adds its song. Resolves to the new song's id, if there is one. */
 export function importBackup(): AppThunk<Promise<string | null>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
     const pickedFile = await dispatch(pickCacheFile('backup'));
     if (!pickedFile) return null;
 
@@ -41,8 +42,10 @@ export function importBackup(): AppThunk<Promise<string | null>> {
     const restore = async (options: JobOptions): Promise<void> => {
       const song = await restoreBackup(services, pickedFile.cachePath, options);
       songId = song.id;
-      dispatch(addSong(song));
-      dispatch(showNotice({ message: `Restored “${song.name}”`, tone: 'success' }));
+      const usedNames = selectSongNames(getState());
+      const name = usedNames.includes(song.name) ? createCopyName(song.name, usedNames) : song.name;
+      dispatch(addSong({ ...song, name }));
+      dispatch(showNotice({ message: `Restored “${name}”`, tone: 'success' }));
     };
     await dispatch(runStoreJob('restore', restore, 'Restore failed'));
     dispatch(discardCachePath(pickedFile.cachePath));
