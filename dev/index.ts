@@ -2,19 +2,20 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { TextInput } from 'react-native';
 
 import { App } from '@/App';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 import { getFrameName, showDeviceFrame } from './page/deviceFrame';
+import { forwardTimelineWheel } from './page/forwardTimelineWheel';
 import { simulateDisplay } from './page/simulateDisplay';
+import { supportSheetTextInputs } from './page/supportSheetTextInputs';
 import { parsePreviewOptions, type PreviewOptions } from './previewOptions';
 
 async function startApp(options: PreviewOptions): Promise<void> {
-  // BottomSheetTextInput calls this method, which react-native-web lacks.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  supportSheetTextInputs();
   simulateDisplay(options);
+  forwardTimelineWheel();
   const services = await createBrowserServices(options);
   registerRootComponent(() => createElement(App, { services }));
 }

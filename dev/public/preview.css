@@ -1,6 +1,6 @@
 :root {
   color-scheme: light dark;
-  font-family: system-ui, Roboto, sans-serif;
+  font-family: -apple-system, 'Segoe UI', Roboto, sans-serif;
 }
 
 html,
