@@ -109,3 +109,8 @@ body > div[style*='safe-area-inset-top'] {
 .device-page a[aria-current='true'] {
   background: light-dark(#fff, #48484a);
 }
+
+/* Icons are glyphs of a font here. On a phone they keep their size with large text. */
+[style*='MaterialSymbols'] {
+  text-size-adjust: 100%;
+}

@@ -14,6 +14,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '@/theme/ThemeContext';
 import { DURATION_MS } from '@/theme/tokens';
 
+import { useAnnouncement } from '../useAnnouncement';
 import { useBackButton } from '../useBackButton';
 import { OpenOverlayIdsContext, UpdateOpenOverlayIdsContext } from './OverlayHost';
 import { IsOverlayOpenContext, useOpenProgress } from './useOpenProgress';
@@ -72,6 +73,7 @@ function OverlayLayer({
   const openProgress = useOpenProgress();
   const scrimStyle = useAnimatedStyle(() => ({ opacity: openProgress.get() }));
 
+  useAnnouncement(isOpen ? label : undefined);
   useBackButton(isOpen, () => onRequestClose?.());
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { useServices } from '@/services/ServicesContext';
 import type { Appearance } from '@/song/settings';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { updateSettings } from '@/store/settings/settingsSlice';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/tokens';
 
 import { Screen } from '../layout/Screen';
@@ -29,14 +30,19 @@ const APPEARANCE_OPTIONS: { value: Appearance; label: string }[] = [
 export function SettingsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { appVersion } = useServices();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const headphoneReminder = useAppSelector((state) => state.settings.headphoneReminder);
   const appearance = useAppSelector((state) => state.settings.appearance);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <Screen>
       <ScreenHeader title="Settings" />
       <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SPACING.md)}
+        style={[styles.scrollView, isScrolled && styles.scrolled]}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
       >
         <MetronomeGroup />
@@ -75,7 +81,9 @@ export function SettingsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  scrollView: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.background },
+  scrolled: { borderTopColor: colors.separator },
   content: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
@@ -84,4 +92,4 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
-});
+}));

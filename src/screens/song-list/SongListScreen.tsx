@@ -127,13 +127,13 @@ export function SongListScreen(): ReactElement {
       />
       <FlatList
         ref={listRef}
-        testID="song-list"
         data={matchingSongs}
         keyExtractor={getSongId}
         renderItem={renderSong}
         initialNumToRender={7}
         maxToRenderPerBatch={2}
         windowSize={7}
+        automaticallyAdjustKeyboardInsets={isSearching}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
