@@ -18,7 +18,7 @@ import {
   SONG_ENTRY_NAME,
 } from './backupFormat';
 
-export interface WrittenBackup {
+interface WrittenBackup {
   cachePath: string;
   /** Audio files that the song refers to and that are not on this device. */
   missingFileCount: number;

@@ -9,7 +9,7 @@ import type { SongRepository } from './SongRepository';
  * Everything in memory that refers to audio, at one instant at which no job runs. A file that
  * nothing refers to at that instant cannot be referred to later.
  */
-export interface AudioReferences {
+interface AudioReferences {
   songs: readonly Song[];
   /** Held by the history or the clipboard. */
   sessionAudioFileIds: ReadonlySet<string>;

@@ -6,7 +6,7 @@ const GENERATION_FILE_NAME = /^(.+)\.([1-9]\d{0,14})\.json$/;
 /** Writes are synchronous, so one name serves all documents. The next write replaces a leftover. */
 const TEMPORARY_FILE_NAME = 'pending.tmp';
 
-export interface LoadResult<Content> {
+interface LoadResult<Content> {
   document: ParsedDocument<Content>;
   /** True if an unreadable generation was skipped. */
   hasUnreadableGeneration: boolean;
