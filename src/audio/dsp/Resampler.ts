@@ -23,14 +23,9 @@ export class Resampler {
     this.historyStartFrame = -this.history.length;
   }
 
-  /** Optional: computes all kernels, one per iteration, so that `process` takes an even time. */
-  *prepareKernels(): Generator<void> {
-    if (this.ratio === 1) return;
-    for (let phase = 0; phase <= this.filter.phaseCount; phase++) {
-      if (this.filter.kernels[phase]) continue;
-      this.filter.getKernel(phase);
-      yield;
-    }
+  /** Optional: repeated until it returns false, it makes `process` take an even time per frame. */
+  prepareNextKernel(): boolean {
+    return this.ratio !== 1 && this.filter.prepareNextKernel();
   }
 
   /** Before `process`: the `tapCount / 2` frames that precede the stream instead of silence. */

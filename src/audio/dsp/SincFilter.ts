@@ -15,6 +15,7 @@ export class SincFilter {
   readonly phaseCount: number;
   /** By phase, from 0 to `phaseCount`. A ratio of small integers uses only a few. */
   readonly kernels: (number[] | undefined)[];
+  private preparedKernelCount = 0;
 
   /** `bandwidth` is the lower Nyquist limit relative to the input's, at most 1. */
   constructor(bandwidth: number) {
@@ -27,6 +28,13 @@ export class SincFilter {
   /** Computes a kernel on first use, which costs as much as applying it some 15 times. */
   getKernel(phase: number): number[] {
     return (this.kernels[phase] ??= this.createKernel(phase / this.phaseCount));
+  }
+
+  /** Computes one kernel ahead of its use. Returns false when none is left. */
+  prepareNextKernel(): boolean {
+    if (this.preparedKernelCount === this.kernels.length) return false;
+    this.getKernel(this.preparedKernelCount++);
+    return true;
   }
 
   private createKernel(fraction: number): number[] {

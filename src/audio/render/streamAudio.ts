@@ -45,7 +45,7 @@ export async function streamAudio(
   const resamplers = Array.from({ length: source.channelCount }, () => new Resampler(ratio));
   const { tapCount } = resamplers[0];
   const outputCostPerFrame = source.channelCount * ratio * (tapCount + WRITE_COST_PER_SAMPLE);
-  for (const _ of resamplers[0].prepareKernels()) await job.completeWork(0);
+  while (resamplers[0].prepareNextKernel()) await job.completeWork(0);
   const [precedingBlock, followingBlock] = await readMargins(source, tapCount / 2);
   resamplers.forEach((resampler, channel) => resampler.prime(precedingBlock[channel]));
 
