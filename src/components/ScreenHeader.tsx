@@ -40,6 +40,7 @@ export function ScreenHeader({ title, subtitle, children }: ScreenHeaderProps): 
           <AppText
             variant="footnote"
             color="secondaryText"
+            adjustsFontSizeToFit
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >

@@ -94,7 +94,7 @@ test('Rename changes the title', async () => {
 test('a track can be renamed', async () => {
   const app = await renderEditor();
 
-  await app.press('Rename tracks');
+  await app.press('Rename tracks', 'switch');
   await app.press('Rename Track 3');
   await app.enterText('Name', 'Bass');
   await app.press('Save');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { BLUETOOTH_ROUTE, SPEAKER_ROUTE, WIRED_ROUTE } from '../../../../dev/fake/fakeRoutes';
 import { renderApp } from '../../../../test/support/renderApp';
-import { addSong, openEditor, renderEditor } from '../../../../test/support/renderEditor';
+import { addClip, addSong, openEditor, renderEditor } from '../../../../test/support/renderEditor';
 
 const REMINDER_TITLE = 'Headphones advised';
 const OFFER_TITLE = 'Keep layers in time';
@@ -60,6 +60,7 @@ describe('hints', () => {
 
   test('say that a recording waits for a pending section', async () => {
     const app = await renderEditor();
+    await addClip(app);
     await app.press('Loop', 'switch');
     await app.press('Play');
     await app.advance(300);

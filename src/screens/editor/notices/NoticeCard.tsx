@@ -82,7 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     paddingLeft: SPACING.md,
   },
-  title: { flex: 1, marginLeft: SPACING.sm, fontWeight: '600' },
+  title: { flex: 1, marginLeft: SPACING.sm, marginVertical: SPACING.sm, fontWeight: '600' },
   message: { marginTop: -SPACING.xs, marginHorizontal: SPACING.md, marginBottom: SPACING.md },
   action: {
     minHeight: TOUCH_TARGET,

@@ -17,6 +17,11 @@ import { SPACING } from '@/theme/tokens';
 
 import { describeMix } from './describeMix';
 
+const SCOPE_OPTIONS = [
+  { value: 'selection', label: 'Selection' },
+  { value: 'song', label: 'Whole song' },
+  { value: 'tracks', label: 'Each track' },
+] as const;
 const FORMAT_OPTIONS = [
   { value: 'wav', label: 'WAV' },
   { value: 'm4a', label: 'M4A' },
@@ -51,20 +56,22 @@ export function MixdownForm({ song, selectedClips, onDone }: MixdownFormProps): 
     <>
       <PillGroup
         label="What"
-        options={[
-          { value: 'selection', label: 'Selection', disabled: !hasSelection },
-          { value: 'song', label: 'Whole song' },
-          { value: 'tracks', label: 'Each track' },
-        ]}
+        options={SCOPE_OPTIONS.map((option) => ({
+          ...option,
+          disabled: isRunning
+            ? option.value !== kind
+            : option.value === 'selection' && !hasSelection,
+        }))}
         value={kind}
-        disabled={isRunning}
         onChange={setPreferredKind}
       />
       <PillGroup
         label="Format"
-        options={FORMAT_OPTIONS}
+        options={FORMAT_OPTIONS.map((option) => ({
+          ...option,
+          disabled: isRunning && option.value !== format,
+        }))}
         value={format}
-        disabled={isRunning}
         onChange={setFormat}
       />
       {isRunning ? (
@@ -113,6 +120,7 @@ export function MixdownForm({ song, selectedClips, onDone }: MixdownFormProps): 
 }
 
 const styles = StyleSheet.create({
+  // As high as the progress bar that replaces it, so that the sheet keeps its height.
   description: { gap: 2, minHeight: 31, justifyContent: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, minWidth: '47%' },

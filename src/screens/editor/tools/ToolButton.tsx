@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { Pressable, type PressableProps, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -13,10 +13,17 @@ export const TOOL_BAR_HEIGHT = 56;
 interface ToolButtonProps extends Omit<PressableProps, 'children' | 'style'> {
   icon: IconName;
   label: string;
+  /** For a label that is much longer than its neighbors'. */
+  isWide?: boolean;
 }
 
 /** An icon over a label. Tools share the width of their bar. */
-export function ToolButton({ icon, label, ...pressableProps }: ToolButtonProps): ReactElement {
+export function ToolButton({
+  icon,
+  label,
+  isWide = false,
+  ...pressableProps
+}: ToolButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const isDisabled = pressableProps.disabled;
@@ -26,16 +33,14 @@ export function ToolButton({ icon, label, ...pressableProps }: ToolButtonProps):
       role="button"
       aria-label={label}
       {...pressableProps}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.button, isWide && styles.wide, pressed && styles.pressed]}
     >
-      <Icon name={icon} color={isDisabled ? colors.disabled : colors.accent} />
-      <AppText
-        variant="toolLabel"
-        color={isDisabled ? 'disabled' : 'secondaryText'}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      <View style={styles.content}>
+        <Icon name={icon} color={isDisabled ? colors.disabled : colors.accent} />
+        <AppText variant="toolLabel" color={isDisabled ? 'disabled' : 'secondaryText'}>
+          {label}
+        </AppText>
+      </View>
     </Pressable>
   );
 }
@@ -46,10 +51,10 @@ const useStyles = createThemedStyles((colors) => ({
     height: 48,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 3,
     borderRadius: RADIUS.tool,
   },
+  wide: { flex: 1.25 },
   // Wider than the button, so that a long label in large text stays on one line.
-  label: { width: 96, textAlign: 'center', pointerEvents: 'none' },
+  content: { width: 96, alignItems: 'center', gap: 3, pointerEvents: 'none' },
   pressed: { backgroundColor: colors.fill },
 }));

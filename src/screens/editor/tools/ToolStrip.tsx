@@ -41,6 +41,7 @@ export const ToolStrip = memo(function ToolStrip({
       <ToolButton
         icon="recordSetup"
         label="Record Setup"
+        isWide
         disabled={isRecording}
         onPress={() => onOpenSheet('recordSetup')}
       />
@@ -78,7 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: TOOL_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
   },
   borders: {
     borderTopWidth: StyleSheet.hairlineWidth,

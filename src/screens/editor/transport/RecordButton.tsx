@@ -54,7 +54,7 @@ export function RecordButton({ loopProgress }: RecordButtonProps): ReactElement 
       role="button"
       aria-label={LABELS[phase]}
       {...pressProps}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      style={({ pressed }) => pressed && styles.pressed}
     >
       <View aria-hidden style={styles.face}>
         <Svg width={SIZE} height={SIZE}>
@@ -67,12 +67,12 @@ export function RecordButton({ loopProgress }: RecordButtonProps): ReactElement 
             <ActiveFace phase={phase} loopProgress={loopProgress} />
           )}
         </Svg>
+        {hasModeLabel && (
+          <AppText variant="toolLabel" color="onFill" style={styles.modeLabel}>
+            {RECORD_MODE_LABELS.linear}
+          </AppText>
+        )}
       </View>
-      {hasModeLabel && (
-        <AppText aria-hidden variant="toolLabel" color="onFill" style={styles.modeLabel}>
-          {RECORD_MODE_LABELS.linear}
-        </AppText>
-      )}
     </Pressable>
   );
 }
@@ -118,15 +118,8 @@ function ActiveFace({
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: SIZE,
-    height: SIZE,
-    borderRadius: SIZE / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   // The face is replaced during a touch, so it must not be the touch's target.
-  face: { position: 'absolute', pointerEvents: 'none' },
-  modeLabel: { fontWeight: '700', pointerEvents: 'none' },
+  face: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  modeLabel: { position: 'absolute', fontWeight: '700' },
   pressed: { transform: [{ scale: 0.94 }] },
 });

@@ -39,7 +39,7 @@ export function TempoControl({
         >
           {formatTempo(tempoBpm)}
         </AppText>
-        <AppText {...CAPTION_PROPS} color="secondaryText" style={styles.pitch}>
+        <AppText {...CAPTION_PROPS} color="secondaryText" adjustsFontSizeToFit style={styles.pitch}>
           {formatPitchShift({ tempoBpm, baseTempoBpm })}
         </AppText>
       </View>
