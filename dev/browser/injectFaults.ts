@@ -1,9 +1,11 @@
+import type { AudioCodec, AudioDevice } from '@/audio/device/AudioDevice';
 import type { Services } from '@/services/Services';
 
 import type { MemoryFileStore } from '../fake/MemoryFileStore';
 import type { PreviewOptions } from '../previewOptions';
 
 const LOW_FREE_BYTE_COUNT = 60 * 1024 ** 2;
+const AUDIO_FAILURE_DURATION_MS = 1000;
 const SLOW_READ_DURATION_MS = 400;
 const SLOW_WRITE_DURATION_MS = 40;
 
@@ -21,13 +23,8 @@ export function injectFaults(services: MemoryServices, { fail, slow }: PreviewOp
   if (fail.includes('crash')) {
     Object.defineProperty(services, 'appVersion', { get: () => throwFault('crash') });
   }
-  if (fail.includes('audio')) {
-    const openOutput = audioDevice.openOutput.bind(audioDevice);
-    audioDevice.openOutput = async () => {
-      audioDevice.openOutput = openOutput;
-      return throwFault('audio');
-    };
-  }
+  if (fail.includes('audio')) failFirstOpen(audioDevice);
+  if (slow.includes('render')) slowDownEncoder(audioDevice.codec);
 
   documentFiles.onMutation = ({ operation, path }) => {
     if (operation !== 'write') return;
@@ -47,6 +44,31 @@ export function injectFaults(services: MemoryServices, { fail, slow }: PreviewOp
       return readText(path);
     };
   }
+}
+
+/** The engine can try several times as the editor opens, so the failure lasts for a moment. */
+function failFirstOpen(device: AudioDevice): void {
+  const openOutput = device.openOutput.bind(device);
+  let recoveryTimeMs: number | undefined;
+  device.openOutput = async () => {
+    recoveryTimeMs ??= performance.now() + AUDIO_FAILURE_DURATION_MS;
+    return performance.now() < recoveryTimeMs ? throwFault('audio') : openOutput();
+  };
+}
+
+/** The browser's encoder writes its file only at the end, so slow storage does not delay it. */
+function slowDownEncoder(codec: AudioCodec): void {
+  const { openAacEncoder } = codec;
+  codec.openAacEncoder = async (cachePath) => {
+    const encoder = await openAacEncoder(cachePath);
+    return {
+      ...encoder,
+      writeFrames: (samples) => {
+        blockThread(SLOW_WRITE_DURATION_MS);
+        return encoder.writeFrames(samples);
+      },
+    };
+  };
 }
 
 function throwFault(name: string): never {

@@ -9,6 +9,8 @@ const DEVICES = {
   tablet: { label: 'Tablet', width: 1024, height: 768, insets: 'tablet' },
 };
 
+const FRAME_MARGIN = 48;
+
 const LIBRARY_LABELS = { '': 'My songs', demo: 'Demo songs', large: '500 songs' };
 
 /** A wide window with a mouse shows the app in a phone frame unless `frame` says otherwise. */
@@ -28,16 +30,21 @@ export function showDeviceFrame(frameName: keyof typeof DEVICES): void {
     src: createUrl({ frame: 'off', insets: query.get('insets') ?? device.insets }),
   });
   iframe.addEventListener('load', () => iframe.focus());
+  const fitToWindow = (): void => {
+    iframe.style.scale = String(Math.min(1, innerHeight / (device.height + FRAME_MARGIN)));
+  };
+  fitToWindow();
+  window.addEventListener('resize', fitToWindow);
 
   const navigation = document.createElement('nav');
   navigation.append(
     createHeading('Device'),
     ...Object.entries(DEVICES).map(([frame, { label }]) =>
-      createLink(label, { frame }, frame === frameName),
+      createLink(label, createUrl({ frame }), frame === frameName),
     ),
     createHeading('Library'),
     ...Object.entries(LIBRARY_LABELS).map(([library, label]) =>
-      createLink(label, { library }, library === (query.get('library') ?? '')),
+      createLink(label, createUrl({ library }, '/'), library === (query.get('library') ?? '')),
     ),
   );
 
@@ -47,8 +54,8 @@ export function showDeviceFrame(frameName: keyof typeof DEVICES): void {
 }
 
 /** The current URL with changed parameters. An empty value removes its parameter. */
-function createUrl(parameters: Record<string, string>): string {
-  const url = new URL(location.href);
+function createUrl(parameters: Record<string, string>, pathname = location.pathname): string {
+  const url = new URL(pathname + location.search, location.origin);
   for (const [name, value] of Object.entries(parameters)) {
     if (value === '') url.searchParams.delete(name);
     else url.searchParams.set(name, value);
@@ -60,14 +67,10 @@ function createHeading(textContent: string): HTMLElement {
   return Object.assign(document.createElement('h2'), { textContent });
 }
 
-function createLink(
-  textContent: string,
-  parameters: Record<string, string>,
-  isCurrent: boolean,
-): HTMLElement {
+function createLink(textContent: string, href: string, isCurrent: boolean): HTMLElement {
   return Object.assign(document.createElement('a'), {
     textContent,
-    href: createUrl(parameters),
+    href,
     ariaCurrent: String(isCurrent),
   });
 }

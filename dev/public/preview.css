@@ -80,7 +80,6 @@ body > div[style*='safe-area-inset-top'] {
 
 .device-page iframe {
   flex: none;
-  max-height: calc(100vh - 40px);
   border: 8px solid #0b0b0c;
   border-radius: 44px;
   box-shadow: 0 16px 48px #0005;
