@@ -1,9 +1,6 @@
 import type { PcmBlock } from '../device/AudioDevice';
 
 const FULL_SCALE = 32_768;
-const MAX_SAMPLE = FULL_SCALE - 1;
-/** Storing into an Int16Array truncates modulo 65,536, so this rounds without calling Math.round. */
-const ROUNDING_BIAS = 65_536.5;
 
 export interface QuantizedBlock {
   /** Interleaved 16-bit stereo. */
@@ -13,23 +10,31 @@ export interface QuantizedBlock {
 }
 
 /** Converts `block` times `gain` to 16 bits. A mono block sounds on both channels. */
-export function quantizeBlock(block: PcmBlock, gain: number): QuantizedBlock {
-  const frameCount = block[0].length;
-  const samples = new Int16Array(frameCount * 2);
+export function quantizeBlock([leftSamples, rightSamples]: PcmBlock, gain: number): QuantizedBlock {
+  const frameCount = leftSamples.length;
   const scale = gain * FULL_SCALE;
-  const isMono = block.length === 1;
+  const maxSample = FULL_SCALE - 1;
+  const minSample = -FULL_SCALE;
+  // Keeps every value positive, where truncation rounds down, and leaves the low 16 bits alone.
+  const roundingBias = 2 * FULL_SCALE + 0.5;
   let peak = 0;
-  for (let channel = 0; channel < block.length; channel++) {
-    const input = block[channel];
-    for (let frame = 0, index = channel; frame < frameCount; frame++, index += 2) {
-      let sample = input[frame] * scale;
-      if (sample > MAX_SAMPLE || sample < -FULL_SCALE) {
-        peak = Math.max(peak, Math.abs(sample));
-        sample = sample > 0 ? MAX_SAMPLE : -FULL_SCALE;
-      }
-      samples[index] = sample + ROUNDING_BIAS;
-      if (isMono) samples[index + 1] = sample + ROUNDING_BIAS;
-    }
+
+  function clipSample(sample: number): number {
+    peak = Math.max(peak, Math.abs(sample));
+    return sample > 0 ? FULL_SCALE - 1 : -FULL_SCALE;
   }
-  return { samples, overloadPeak: peak / FULL_SCALE };
+
+  // One 32-bit store per frame is much quicker in the interpreter than two of 16 bits.
+  const frames = new Int32Array(frameCount);
+  for (let frame = 0; frame < frameCount; frame++) {
+    let left = leftSamples[frame] * scale;
+    if (left > maxSample || left < minSample) left = clipSample(left);
+    let right = left;
+    if (rightSamples) {
+      right = rightSamples[frame] * scale;
+      if (right > maxSample || right < minSample) right = clipSample(right);
+    }
+    frames[frame] = ((left + roundingBias) & 0xffff) | ((right + roundingBias) << 16);
+  }
+  return { samples: new Int16Array(frames.buffer), overloadPeak: peak / FULL_SCALE };
 }
