@@ -2,7 +2,7 @@ import type { PcmBlock } from '../device/AudioDevice';
 
 const FULL_SCALE = 32_768;
 
-export interface QuantizedBlock {
+interface QuantizedBlock {
   /** Interleaved 16-bit stereo. */
   samples: Int16Array;
   /** The largest magnitude if it passes full scale, which clips `samples`; otherwise at most 1. */

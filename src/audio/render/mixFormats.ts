@@ -8,7 +8,7 @@ import type { RenderContext } from './RenderContext';
 export type MixFormat = 'wav' | 'm4a';
 
 /** Takes interleaved 16-bit stereo frames at 48 kHz. */
-export type MixEncoder = AacEncoder;
+type MixEncoder = AacEncoder;
 
 interface MixFormatDetails {
   mimeType: string;

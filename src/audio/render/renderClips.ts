@@ -9,7 +9,7 @@ import type { RenderContext } from './RenderContext';
 import { storeAudio } from './storeAudio';
 
 /** The file, and the position of the clip that replaces the rendered ones. */
-export interface RenderedClips {
+interface RenderedClips {
   audioFile: AudioFile;
   startBeat: number;
   durationSec: number;

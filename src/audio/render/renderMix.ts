@@ -36,7 +36,7 @@ export type MixScope = { song: Song } & (
   { kind: 'song' } | { kind: 'tracks' } | { kind: 'selection'; clipIds: string[] }
 );
 
-export interface MixResult {
+interface MixResult {
   cachePath: string;
   mimeType: string;
 }
