@@ -13,6 +13,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: string;
+  iconSize?: number;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,6 +24,7 @@ export function IconButton({
   label,
   onPress,
   color,
+  iconSize = 20,
   disabled = false,
   style,
 }: IconButtonProps): ReactElement {
@@ -38,7 +40,7 @@ export function IconButton({
     >
       <Icon
         name={icon}
-        size={20}
+        size={iconSize}
         color={disabled ? colors.disabled : (color ?? colors.secondaryText)}
       />
     </Pressable>

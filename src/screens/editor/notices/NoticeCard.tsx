@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import type { IconName } from '@/components/icons';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/ThemeContext';
-import { DURATION_MS, PRESSED_OPACITY, RADIUS, SPACING, TOUCH_TARGET } from '@/theme/tokens';
+import { DURATION_MS, RADIUS, SPACING, TOUCH_TARGET } from '@/theme/tokens';
 
 const MAX_CARD_FONT_SCALE = 1.3;
 
@@ -52,17 +53,7 @@ export function NoticeCard({
       >
         {message}
       </AppText>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={action.onPress}
-          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
-        >
-          <AppText variant="pill" color="accentText" style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Pressable>
-      )}
+      {action && <Button {...action} variant="plain" style={styles.action} />}
     </Animated.View>
   );
 }
@@ -86,13 +77,9 @@ const useStyles = createThemedStyles((colors) => ({
   message: { marginTop: -SPACING.xs, marginHorizontal: SPACING.md, marginBottom: SPACING.md },
   action: {
     minHeight: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
     marginHorizontal: SPACING.sm,
     marginBottom: SPACING.sm,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accentTint,
   },
-  actionLabel: { fontWeight: '600' },
-  pressed: { opacity: PRESSED_OPACITY },
 }));

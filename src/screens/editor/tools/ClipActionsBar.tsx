@@ -38,7 +38,12 @@ export const ClipActionsBar = memo(function ClipActionsBar({
       <ToolButton icon="copy" label="Copy" onPress={() => dispatch(copySelection())} />
       <ToolButton icon="delete" label="Delete" onPress={() => dispatch(deleteSelection())} />
       <ToolButton icon="reverse" label="Reverse" onPress={() => dispatch(reverseSelection())} />
-      <ToolButton icon="duplicate" label="Duplicate" onPress={() => onOpenSheet('duplicate')} />
+      <ToolButton
+        icon="duplicate"
+        label="Duplicate"
+        isWide
+        onPress={() => onOpenSheet('duplicate')}
+      />
       <ToolButton icon="more" label="More" onPress={() => onOpenSheet('clipActions')} />
     </Animated.View>
   );

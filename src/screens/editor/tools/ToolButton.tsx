@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, View } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -35,12 +35,15 @@ export function ToolButton({
       {...pressableProps}
       style={({ pressed }) => [styles.button, isWide && styles.wide, pressed && styles.pressed]}
     >
-      <View style={styles.content}>
-        <Icon name={icon} color={isDisabled ? colors.disabled : colors.accent} />
-        <AppText variant="toolLabel" color={isDisabled ? 'disabled' : 'secondaryText'}>
-          {label}
-        </AppText>
-      </View>
+      <Icon name={icon} color={isDisabled ? colors.disabled : colors.accent} />
+      <AppText
+        variant="toolLabel"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        color={isDisabled ? 'disabled' : 'secondaryText'}
+      >
+        {label}
+      </AppText>
     </Pressable>
   );
 }
@@ -51,10 +54,9 @@ const useStyles = createThemedStyles((colors) => ({
     height: 48,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 3,
     borderRadius: RADIUS.tool,
   },
-  wide: { flex: 1.25 },
-  // Wider than the button, so that a long label in large text stays on one line.
-  content: { width: 96, alignItems: 'center', gap: 3, pointerEvents: 'none' },
+  wide: { flex: 1.2 },
   pressed: { backgroundColor: colors.fill },
 }));
