@@ -4,16 +4,13 @@ import { SAMPLE_RATE } from '@/song/timing';
 
 import { measureAmplitude, measureMaxDifference } from '../test/support/signals';
 import { installToneMicrophone, tapOutput } from './support/audio';
+import { getButton } from './support/editor';
 import { expect, test } from './support/fixtures';
 
 const TONE_AMPLITUDE = 0.3;
 const LOOP_TONE_HZ = 440;
 const OVERDUB_TONE_HZ = 660;
 const BEAT_FRAME_COUNT = SAMPLE_RATE / 2;
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getClip(page: Page, trackNumber: number) {
   return page.getByRole('checkbox', { name: `Clip on Track ${trackNumber},` });

@@ -15,9 +15,10 @@ body {
   background: light-dark(#fff, #000);
 }
 
-/* A phone neither selects the text of controls nor highlights taps. */
+/* A phone does not scroll to a sheet below the screen, select labels or highlight taps. */
 #root {
   display: flex;
+  overflow: clip;
   user-select: none;
   -webkit-tap-highlight-color: transparent;
 }
