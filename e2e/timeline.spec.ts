@@ -113,8 +113,8 @@ test('a pinch over a selected clip zooms', async ({ page }) => {
     timeline.getLanePoint(10, TRUMPET_LANE),
   );
   await timeline.moveTo(
-    timeline.getLanePoint(3, TRUMPET_LANE),
-    timeline.getLanePoint(13, TRUMPET_LANE),
+    timeline.getLanePoint(1, TRUMPET_LANE),
+    timeline.getLanePoint(15, TRUMPET_LANE),
   );
   await timeline.release();
   await expectOnlyChanges(page, {

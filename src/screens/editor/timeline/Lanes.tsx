@@ -49,10 +49,11 @@ export function Lanes({ song, viewport, range, loop }: LanesProps): ReactElement
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
 
   // Clips carry the name of their track, so only a lane without one shows the name itself.
-  const occupiedTrackIds = new Set([
-    ...drawnClips.map(({ clip }) => clip.trackId),
-    ...recordings.map(({ trackId }) => trackId),
-  ]);
+  const occupiedTrackIds = new Set(drawnClips.map(({ clip }) => clip.trackId));
+  const getNameColor = (trackId: string): string =>
+    recordings.some((recording) => recording.trackId === trackId)
+      ? colors.recordText
+      : colors.secondaryText;
 
   return (
     <GestureDetector gesture={gesture}>
@@ -61,7 +62,11 @@ export function Lanes({ song, viewport, range, loop }: LanesProps): ReactElement
           {tracks.map((track) => (
             <View key={track.id} style={[styles.lane, { height: laneHeight }]}>
               {!occupiedTrackIds.has(track.id) && (
-                <TitleText title={track.name} color={colors.secondaryText} width={viewport.width} />
+                <TitleText
+                  title={track.name}
+                  color={getNameColor(track.id)}
+                  width={viewport.width}
+                />
               )}
             </View>
           ))}
