@@ -74,12 +74,18 @@ test('search narrows the list', async ({ page }) => {
   await expect(getSongRow(page, 'Late Night Horns')).toBeVisible();
 });
 
-test('Create can be reached on a phone in landscape', async ({ page }) => {
+test('the New Song sheet fits a phone in landscape', async ({ page }) => {
   await page.setViewportSize({ width: 852, height: 393 });
   await page.goto('/?library=empty&input=synth&insets=landscape');
   await getButton(page, 'New Song').tap();
-  await getButton(page, 'Create').tap();
-  await expect(getButton(page, 'Record')).toBeVisible();
+  await expect(getButton(page, 'Create')).toBeInViewport({ ratio: 1 });
+});
+
+test('a sheet opens with reduced motion', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto(DEMO_URL);
+  await getButton(page, 'New Song').tap();
+  await expect(getButton(page, 'Create')).toBeInViewport({ ratio: 1 });
 });
 
 test('a tablet shows the list beside the editor', async ({ page }) => {

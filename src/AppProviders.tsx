@@ -15,9 +15,6 @@ import { EngineContext, useAppDispatch, useAppSelector } from './store/hooks';
 import { launchApp } from './store/persistence/launchApp';
 import type { AppStore } from './store/types';
 
-/** After this time the splash screen gives way to the Song List's loading state. */
-const SPLASH_TIMEOUT_MS = 800;
-
 interface AppProvidersProps {
   services: Services;
   store: AppStore;
@@ -66,8 +63,7 @@ function AppLauncher(): null {
   }, [dispatch]);
 
   useEffect(() => {
-    const timer = setTimeout(() => services.hideSplashScreen(), isLoaded ? 0 : SPLASH_TIMEOUT_MS);
-    return () => clearTimeout(timer);
+    if (isLoaded) services.hideSplashScreen();
   }, [isLoaded, services]);
 
   return null;

@@ -44,6 +44,18 @@ describe('the sidebar', () => {
     expect(screen.getByText('No song open')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['the editor', []],
+    ['Settings', ['Settings']],
+  ])(
+    'shows the open song, still playing, when its row is pressed from %s',
+    async (_screenName, buttonNames) => {
+      const app = await renderOpenSong(TABLET_WINDOW);
+      for (const name of ['Play', ...buttonNames, /^Verse, /]) await app.press(name);
+      expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+    },
+  );
+
   test('can disappear without stopping playback', async () => {
     const app = await renderOpenSong(TABLET_WINDOW);
     await app.press('Play');

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { PillGroup } from '@/components/PillGroup';
@@ -10,7 +11,9 @@ import { newSongSchema } from '@/song/validation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectDefaultSongName } from '@/store/library/librarySelectors';
 import { createNewSong } from '@/store/library/songThunks';
+import { SPACING } from '@/theme/tokens';
 
+import { useIsWindowLow } from '../layout/useIsWindowLow';
 import { navigateToSong } from './navigateToSong';
 import { TempoField } from './TempoField';
 
@@ -47,6 +50,7 @@ interface NewSongFormProps {
 
 function NewSongForm({ typedName, onNameChange, onCreate }: NewSongFormProps): ReactElement {
   const defaultName = useAppSelector(selectDefaultSongName);
+  const isWindowLow = useIsWindowLow();
   const [name, setName] = useState(typedName || defaultName);
   const [tempoText, setTempoText] = useState(String(DEFAULT_TEMPO_BPM));
   const [timeSignature, setTimeSignature] = useState<TimeSignature>('4/4');
@@ -68,18 +72,34 @@ function NewSongForm({ typedName, onNameChange, onCreate }: NewSongFormProps): R
           onNameChange(newName);
         }}
       />
-      <TempoField text={tempoText} error={getError('tempoBpm')} onChangeText={setTempoText} />
-      <PillGroup
-        label="Time signature"
-        options={TIME_SIGNATURE_OPTIONS}
-        value={timeSignature}
-        onChange={setTimeSignature}
+      <TempoField
+        text={tempoText}
+        error={getError('tempoBpm')}
+        hasSlider={!isWindowLow}
+        onChangeText={setTempoText}
       />
-      <Button
-        label="Create"
-        disabled={!result.success}
-        onPress={() => result.success && onCreate(result.data)}
-      />
+      <View style={[styles.footer, isWindowLow && styles.footerRow]}>
+        <View style={isWindowLow && styles.footerColumn}>
+          <PillGroup
+            label="Time signature"
+            options={TIME_SIGNATURE_OPTIONS}
+            value={timeSignature}
+            onChange={setTimeSignature}
+          />
+        </View>
+        <Button
+          label="Create"
+          disabled={!result.success}
+          onPress={() => result.success && onCreate(result.data)}
+          style={isWindowLow && styles.footerColumn}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.xl },
+  footerRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  footerColumn: { flex: 1 },
+});

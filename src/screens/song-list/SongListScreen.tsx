@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, Keyboard, useWindowDimensions, View } from 'react-native';
+import { FlatList, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -16,6 +16,7 @@ import { SPACING } from '@/theme/tokens';
 
 import { Screen } from '../layout/Screen';
 import { useIsSplitLayout } from '../layout/useIsSplitLayout';
+import { useIsWindowLow } from '../layout/useIsWindowLow';
 import { DamagedSongRow } from './DamagedSongRow';
 import { LoadingRows } from './LoadingRows';
 import { NewSongSheet } from './NewSongSheet';
@@ -27,8 +28,6 @@ import { useForegroundDate } from './useForegroundDate';
 import { useListedSongs } from './useListedSongs';
 
 const LARGE_TITLE_HEIGHT = 40;
-/** A lower window, such as a phone in landscape, has no room for the large title. */
-const MIN_LARGE_TITLE_WINDOW_HEIGHT = 480;
 /** Lets the last row scroll clear of the New Song button, also with large text. */
 const LIST_END_PADDING = 100;
 
@@ -36,7 +35,7 @@ export function SongListScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isWindowLow = useWindowDimensions().height < MIN_LARGE_TITLE_WINDOW_HEIGHT;
+  const isWindowLow = useIsWindowLow();
   const pathname = usePathname();
   const isSplit = useIsSplitLayout();
   const isCovered = !isSplit && pathname !== '/';

@@ -12,7 +12,7 @@ import { useTheme } from '@/theme/ThemeContext';
 import { SPACING, TOUCH_TARGET } from '@/theme/tokens';
 
 import { describeSong } from './describeSong';
-import { navigateToSong } from './navigateToSong';
+import { navigateToSong, returnToSong } from './navigateToSong';
 import { SongWaveform } from './SongWaveform';
 
 interface SongRowProps {
@@ -45,7 +45,7 @@ export const SongRow = memo(function SongRow({
         role="button"
         aria-label={`${song.name}, ${description}${isRecovered ? ', Recording recovered' : ''}`}
         accessibilityState={{ selected: isOpen }}
-        onPress={isOpen ? undefined : () => navigateToSong(song.id)}
+        onPress={() => (isOpen ? returnToSong(song.id) : navigateToSong(song.id))}
         onLongPress={() => {
           playHaptic('medium');
           onOpenMenu(song.id);

@@ -19,11 +19,17 @@ interface TempoFieldProps {
   /** Digits only; it can be empty or out of range while the user types. */
   text: string;
   error: string | undefined;
+  hasSlider: boolean;
   onChangeText: (text: string) => void;
 }
 
 /** Sets a tempo by typing, stepping, sliding or tapping along. */
-export function TempoField({ text, error, onChangeText }: TempoFieldProps): ReactElement {
+export function TempoField({
+  text,
+  error,
+  hasSlider,
+  onChangeText,
+}: TempoFieldProps): ReactElement {
   const styles = useStyles();
   const { playHaptic } = useServices();
   const tapTimesMs = useRef<number[]>([]);
@@ -70,15 +76,17 @@ export function TempoField({ text, error, onChangeText }: TempoFieldProps): Reac
         </Pressable>
       </View>
       <FieldError message={error} />
-      <Slider
-        label="Tempo slider"
-        value={tempoBpm}
-        {...TEMPO_RANGE}
-        step={1}
-        accessibilityStep={5}
-        formatValue={(value) => `${value} BPM`}
-        onChange={setTempo}
-      />
+      {hasSlider && (
+        <Slider
+          label="Tempo slider"
+          value={tempoBpm}
+          {...TEMPO_RANGE}
+          step={1}
+          accessibilityStep={5}
+          formatValue={(value) => `${value} BPM`}
+          onChange={setTempo}
+        />
+      )}
     </View>
   );
 }

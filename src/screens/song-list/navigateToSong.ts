@@ -7,3 +7,8 @@ export function navigateToSong(songId: string): void {
   if (router.canDismiss()) router.dismissAll();
   router.push({ pathname: '/song/[id]', params: { id: songId } });
 }
+
+/** Closes any screen above the editor of `songId`, which stays mounted and keeps playing. */
+export function returnToSong(songId: string): void {
+  router.dismissTo({ pathname: '/song/[id]', params: { id: songId } });
+}
