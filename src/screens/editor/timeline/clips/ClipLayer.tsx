@@ -6,7 +6,7 @@ import { useAppDispatch } from '@/store/hooks';
 
 import { describeClip } from '../descriptions';
 import type { LayeredClip } from '../geometry/clipBoxes';
-import type { DrawnRange } from '../geometry/viewRange';
+import type { DrawnRange } from '../geometry/drawnRange';
 import type { Viewport } from '../viewport/viewport';
 import { runClipAction } from './clipAccessibility';
 import { getClipProps } from './clipProps';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { CLIP_HEADER_HEIGHT } from '../geometry/dimensions';
@@ -7,7 +7,7 @@ import { clampValue } from '../geometry/viewRange';
 import type { Viewport } from '../viewport/viewport';
 
 /** A narrower clip has no title. */
-const MIN_TITLED_WIDTH = 36;
+const MIN_TITLED_WIDTH = 44;
 /** The title of a clip wider than this share of the view stays in view while the clip does. */
 const MIN_STICKY_SHARE = 0.9;
 /** A title leaves the view with the last this many points of its clip. */
@@ -45,9 +45,12 @@ function StickyTitle(props: ClipTitleProps): ReactElement {
   );
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
-    <Animated.View style={offsetStyle}>
-      <TitleText title={props.title} color={props.color} width={props.width} />
-    </Animated.View>
+    <View style={{ width, overflow: 'hidden' }}>
+      {' '}
+      <Animated.View style={offsetStyle}>
+        <TitleText title={props.title} color={props.color} width={props.width} />
+      </Animated.View>
+    </View>
   );
 }
 

@@ -88,7 +88,7 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
 });
 
 const styles = StyleSheet.create({
-  clip: { position: 'absolute', borderRadius: RADIUS.clip, overflow: 'hidden' },
+  clip: { position: 'absolute', borderRadius: RADIUS.clip },
   dragged: { opacity: 0.35 },
   layer: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.clip, borderWidth: 1 },
   missing: {

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { type AudioSpan, getBarLevels } from '@/components/waveform/barLevels';
 import { BAR_PITCH } from '@/components/waveform/barPath';
@@ -40,7 +41,7 @@ const Segment = memo(function Segment(
       levels={levels}
       height={props.clipHeight - CLIP_HEADER_HEIGHT - BOTTOM_PADDING}
       color={props.color}
-      style={{ position: 'absolute', top: CLIP_HEADER_HEIGHT, left: props.originX + startX }}
+      style={[styles.segment, { left: props.originX + startX }]}
     />
   );
 });
@@ -51,3 +52,8 @@ export function ClipWaveform({ startX, endX, ...source }: ClipWaveformProps): Re
     <Segment key={segment.startX} {...source} {...segment} />
   ));
 }
+
+const styles = StyleSheet.create({
+  // The bars never leave their segment, and a clipping region per segment slows down scrolling.
+  segment: { position: 'absolute', top: CLIP_HEADER_HEIGHT, overflow: 'visible' },
+});

@@ -10,7 +10,7 @@ import { RADIUS } from '@/theme/tokens';
 import { formatClipTitle } from '../descriptions';
 import { doRangesOverlap } from '../geometry/clipBoxes';
 import { getClipFrame } from '../geometry/clipFrame';
-import type { DrawnRange } from '../geometry/viewRange';
+import type { DrawnRange } from '../geometry/drawnRange';
 import { useRecordingPreviews } from '../useRecordingPreviews';
 import type { Viewport } from '../viewport/viewport';
 import { ClipTitle } from './ClipTitle';

@@ -4,7 +4,7 @@ import { convertBeatsToSeconds } from '@/song/timing';
 
 import type { LayeredClip } from '../geometry/clipBoxes';
 import { type ClipFrame, getClipFrame } from '../geometry/clipFrame';
-import type { DrawnRange } from '../geometry/viewRange';
+import type { DrawnRange } from '../geometry/drawnRange';
 import type { Viewport } from '../viewport/viewport';
 
 /** Flat, so that a memoized clip skips every render that does not change it. */

@@ -1,6 +1,6 @@
 import type { ClipBox } from './clipBoxes';
 import { CLIP_MARGIN } from './dimensions';
-import type { DrawnRange } from './viewRange';
+import type { DrawnRange } from './drawnRange';
 
 /** Each layer starts this much lower, so that the top edges of the layers under it show. */
 const LAYER_OFFSET = 4;

@@ -1,7 +1,7 @@
 import type { TimeSignature } from '@/song/model';
 import { getBeatsPerBar } from '@/song/timing';
 
-import type { DrawnRange } from './viewRange';
+import type { DrawnRange } from './drawnRange';
 
 const MIN_LINE_SPACING = 12;
 const MIN_LABEL_SPACING = 36;

@@ -11,20 +11,9 @@ const MIN_FITTED_BEAT_COUNT = 4;
 /** A visible range is fitted again when it covers less than this share of the view. */
 const MIN_FITTED_SHARE = 0.55;
 
-/** The drawn range moves in steps of this many points. */
-const DRAW_STEP = 128;
-/** Points drawn beyond each side of the view, to cover scrolling until the next render. */
-const OVERSCAN = 192;
-const MAX_STRETCH_FACTOR = 2.5;
-
 export interface ViewPosition {
   /** The beat at the left edge of the lanes. */
   scrollBeat: number;
-  pointsPerBeat: number;
-}
-
-/** The beats that React renders, and the scale at which it renders them. */
-export interface DrawnRange extends BeatRange {
   pointsPerBeat: number;
 }
 
@@ -85,30 +74,5 @@ export function isRangeFitted(range: BeatRange, position: ViewPosition, width: n
     isBeatVisible(range.startBeat, position, width) &&
     isBeatVisible(range.endBeat, position, width) &&
     position.pointsPerBeat >= fitRange(range, width).pointsPerBeat * MIN_FITTED_SHARE
-  );
-}
-
-export function getDrawnRange(position: ViewPosition, width: number): DrawnRange {
-  'worklet';
-  const { scrollBeat, pointsPerBeat } = position;
-  const stepX = Math.floor((scrollBeat * pointsPerBeat) / DRAW_STEP) * DRAW_STEP;
-  return {
-    startBeat: (stepX - OVERSCAN) / pointsPerBeat,
-    endBeat: (stepX + DRAW_STEP + width + OVERSCAN) / pointsPerBeat,
-    pointsPerBeat,
-  };
-}
-
-/** True while `drawn`, scaled to `position`, fills the view and is not too coarse. */
-export function canStretchDrawnRange(
-  drawn: DrawnRange,
-  position: ViewPosition,
-  width: number,
-): boolean {
-  'worklet';
-  return (
-    position.pointsPerBeat <= drawn.pointsPerBeat * MAX_STRETCH_FACTOR &&
-    position.scrollBeat >= drawn.startBeat &&
-    position.scrollBeat + width / position.pointsPerBeat <= drawn.endBeat
   );
 }

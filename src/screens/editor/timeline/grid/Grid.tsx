@@ -6,7 +6,7 @@ import { applyAlpha } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { getGridLines } from '../geometry/gridLines';
-import type { DrawnRange } from '../geometry/viewRange';
+import type { DrawnRange } from '../geometry/drawnRange';
 
 const Line = memo(function Line(props: { left: number; isBarLine: boolean }): ReactElement {
   const styles = useStyles();

@@ -14,7 +14,7 @@ import { TYPE } from '@/theme/tokens';
 import { getAdjustableBeatProps } from '../adjustableBeatProps';
 import { RULER_HEIGHT } from '../geometry/dimensions';
 import { getGridLines } from '../geometry/gridLines';
-import type { DrawnRange } from '../geometry/viewRange';
+import type { DrawnRange } from '../geometry/drawnRange';
 import { useSnapping } from '../gestures/useSnapping';
 import { createScrollGesture, DRAG_THRESHOLD } from '../gestures/viewGestures';
 import { ScrolledLayer } from '../viewport/ScrolledLayer';

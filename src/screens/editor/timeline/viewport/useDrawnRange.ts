@@ -3,7 +3,7 @@ import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-nat
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ClipDrag } from '../geometry/dragPreviews';
-import { canStretchDrawnRange, type DrawnRange, getDrawnRange } from '../geometry/viewRange';
+import { createDrawnRange, type DrawnRange, getNextDrawnRange } from '../geometry/drawnRange';
 import type { Viewport } from './viewport';
 
 /**
@@ -15,7 +15,7 @@ export function useDrawnRange(
   clipDrag?: SharedValue<ClipDrag | null>,
 ): DrawnRange {
   const { scrollBeat, pointsPerBeat, isZooming, width } = viewport;
-  const [range, setRange] = useState(() => getDrawnRange(viewport.initialPosition, width));
+  const [range, setRange] = useState(() => createDrawnRange(viewport.initialPosition, width, 0));
   const requestedRange = useSharedValue(range);
   const renderRange = useCallback((next: DrawnRange) => startTransition(() => setRange(next)), []);
 
@@ -32,10 +32,8 @@ export function useDrawnRange(
       };
     },
     (view) => {
-      const current = requestedRange.get();
-      if (view.isZooming && canStretchDrawnRange(current, view.position, width)) return;
-      const next = getDrawnRange(view.position, width);
-      if (next.startBeat === current.startBeat && next.endBeat === current.endBeat) return;
+      const next = getNextDrawnRange(requestedRange.get(), view.position, width, view.isZooming);
+      if (next === null) return;
       requestedRange.set(next);
       scheduleOnRN(renderRange, next);
     },
