@@ -205,8 +205,8 @@ describe('sections', () => {
     await pressKey('Enter', 500);
     await pressKey('ArrowRight', 500);
     await pressKey('ArrowDown', 3000);
-    await pressKey('ArrowDown', 0);
-    await pressKey('ArrowDown', 2000);
+    await pressKey('ArrowDown', 100);
+    await pressKey('ArrowDown', 1900);
     await pressKey('ArrowDown', 500);
     await pressKey('ArrowLeft', 0);
 

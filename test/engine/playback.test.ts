@@ -181,3 +181,12 @@ test('turning looping on beyond the region enters it at the next bar', async () 
   await rig.advance(1750);
   expect(rig.engine.getPosition().beat).toBeCloseTo(0.5, 1);
 });
+
+test('with looping off, a recorded loop fades out at the end of the song', async () => {
+  const rig = await createEditorRig();
+  rig.dispatch(addTestClip({ channels: [new Float32Array(24_000).fill(0.5)], cyclic: true }));
+  await startPlayback(rig);
+  const output = rig.device.captureOutput(1000);
+  expect([output[23_800], output[24_000]]).toEqual([0.5, 0]);
+  expect(measureMaxStep(output)).toBeLessThan(0.005);
+});

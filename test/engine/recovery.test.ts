@@ -107,3 +107,25 @@ test('a failed recovery keeps its audio and succeeds at the next launch', async 
   const relaunched = await relaunch(documentFiles.clone(), songId);
   expect(describeClips(relaunched.getSong())).toEqual([[0, 0, 6]]);
 });
+
+test('a first loop that sets the tempo is recovered before an overdub that is listed first', async () => {
+  const rig = await createEditorRig({ settings: { tempoFromFirstLoop: true } });
+  const files = rig.services.documentFiles;
+  rig.dispatch((_dispatch, _getState, { persistence }) => persistence.flush());
+  files.onMutation = ({ path }) => {
+    if (path.startsWith('songs/')) throw new Error('No space left');
+  };
+  rig.device.inputSignal = createTone(331.3, 0.2);
+  await recordFor(rig, 2400);
+  await recordFor(rig, 2400);
+  await rig.advance(300);
+
+  const documentFiles = files.clone();
+  const listInOrder = documentFiles.list.bind(documentFiles);
+  documentFiles.list = (path) => listInOrder(path).reverse();
+  const relaunched = await relaunch(documentFiles, rig.getSong().id);
+  files.onMutation = () => {};
+  rig.dispatch((_dispatch, _getState, { persistence }) => persistence.flush());
+  const { clips, baseTempoBpm, loopEndBeat } = rig.getSong();
+  expect(relaunched.getSong()).toMatchObject({ clips, baseTempoBpm, loopEndBeat });
+});

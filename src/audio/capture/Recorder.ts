@@ -4,7 +4,9 @@ import type { FileStore } from '@/storage/FileStore';
 import { Resampler } from '../dsp/Resampler';
 import type { RecordingKind, RecordingPreview } from '../engineStatus';
 import type { QueueSource } from '../playback/QueueFeed';
+import type { RateChange } from '../playback/RateMap';
 import type { Timeline } from '../playback/Timeline';
+import { applyEdgeFade, EDGE_FADE_FRAME_COUNT } from '../render/renderTrackBlock';
 import { applyFadeIn, BOUNDARY_FADE_FRAME_COUNT } from './boundaryFades';
 import type { FinishedRecording } from './finishRecording';
 import { createMonitorSource } from './monitorSource';
@@ -34,6 +36,7 @@ export interface RecorderOptions {
   startFrame: number;
   /** Input frame n + `latencyFrameCount` is what was played while output frame n was heard. */
   latencyFrameCount: number;
+  ioBufferFrameCount: number;
 }
 
 /** One recording: it reads the input, converts it to the natural rate and writes it. */
@@ -45,17 +48,20 @@ export class Recorder {
   writtenFrame: number;
   /** The region that a first loop will set, once its end is known. */
   loop: FrameRange | null = null;
-  private readonly rate: number;
+  /** The rate is constant for the whole recording, also where it starts before this change. */
+  readonly rateChange: RateChange;
   private readonly resampler: Resampler;
   /** The input at the natural rate, by stream frame. */
   private readonly history: RingBuffer;
+  /** The stream frames at which the writer changed its file or its position in it. */
+  private spliceFrames: number[] = [];
   private inputFrame: number;
 
   constructor(readonly options: RecorderOptions) {
     const { id, songId, trackId, kind, lengthRule, timeline, startFrame } = options;
     const preRollFrame = startFrame - BOUNDARY_FADE_FRAME_COUNT;
-    this.rate = timeline.getRate();
-    this.resampler = new Resampler(this.rate);
+    this.rateChange = timeline.rates.getLastChange();
+    this.resampler = new Resampler(this.rateChange.rate);
     this.history = new RingBuffer(HISTORY_FRAME_COUNT, preRollFrame);
     this.writtenFrame = startFrame;
     this.inputFrame = this.getInputFrame(preRollFrame);
@@ -76,8 +82,9 @@ export class Recorder {
   }
 
   getInputFrame(streamFrame: number): number {
-    const { timeline, latencyFrameCount } = this.options;
-    return Math.round(timeline.rates.getOutputFrame(streamFrame)) + latencyFrameCount;
+    const { rateChange } = this;
+    const elapsedFrameCount = Math.round((streamFrame - rateChange.streamFrame) / rateChange.rate);
+    return rateChange.outputFrame + elapsedFrameCount + this.options.latencyFrameCount;
   }
 
   /**
@@ -89,7 +96,7 @@ export class Recorder {
     const { input, latencyFrameCount } = this.options;
     const frameCount = Math.min(
       Math.min(input.endFrame, currentOutputFrame + latencyFrameCount) - this.inputFrame,
-      this.rate === 1 ? COPY_SLICE_FRAME_COUNT : RESAMPLE_SLICE_FRAME_COUNT,
+      this.rateChange.rate === 1 ? COPY_SLICE_FRAME_COUNT : RESAMPLE_SLICE_FRAME_COUNT,
     );
     if (frameCount <= 0 || this.isComplete()) return false;
     this.history.append(this.resampler.process(input.read(this.inputFrame, frameCount)));
@@ -109,10 +116,17 @@ export class Recorder {
     if (kind === 'overdub' && audioEndFrame > startFrame) {
       // Removing the faded-in remainder leaves a fade-out on this layer and the others intact.
       const fadeFrame = Math.max(startFrame, audioEndFrame - BOUNDARY_FADE_FRAME_COUNT);
-      const remainder = this.history.read(fadeFrame, this.writtenFrame - fadeFrame);
+      const remainder = this.readWrittenFrames(fadeFrame, this.writtenFrame - fadeFrame);
       this.writer.subtract(fadeFrame, applyFadeIn(remainder));
     }
     return this.writer.finish(this.endFrame);
+  }
+
+  /** What was added to the files at these recent stream frames; silence where nothing was. */
+  readWrittenFrames(startFrame: number, frameCount: number): Float32Array {
+    return this.readSplicedFrames(startFrame, frameCount)
+      .fill(0, 0, Math.max(0, this.options.startFrame - startFrame))
+      .fill(0, Math.max(0, this.writtenFrame - startFrame));
   }
 
   createMonitorSource(): QueueSource {
@@ -146,8 +160,27 @@ export class Recorder {
       writer.descriptor.preRoll = Array.from(applyFadeIn(preRoll));
     }
     while (this.writtenFrame < endFrame) {
-      const samples = history.read(this.writtenFrame, endFrame - this.writtenFrame);
+      if (writer.isSplice(this.writtenFrame)) this.addSplice(this.writtenFrame);
+      const samples = this.readSplicedFrames(this.writtenFrame, endFrame - this.writtenFrame);
       this.writtenFrame += writer.writeRun(this.writtenFrame, samples);
     }
+  }
+
+  /** Fades out the frames that were written before `frame`. Those after it will fade in. */
+  private addSplice(frame: number): void {
+    const fadeFrame = frame - EDGE_FADE_FRAME_COUNT;
+    const written = this.readWrittenFrames(fadeFrame, EDGE_FADE_FRAME_COUNT);
+    const isRecent = (other: number): boolean =>
+      other < frame && other > frame - HISTORY_FRAME_COUNT;
+    this.spliceFrames = [...this.spliceFrames.filter(isRecent), frame];
+    const faded = this.readWrittenFrames(fadeFrame, EDGE_FADE_FRAME_COUNT);
+    const excess = written.map((sample, index) => sample - faded[index]);
+    this.writer.subtract(fadeFrame, excess);
+  }
+
+  private readSplicedFrames(startFrame: number, frameCount: number): Float32Array {
+    const samples = this.history.read(startFrame, frameCount);
+    for (const frame of this.spliceFrames) applyEdgeFade([samples], frame - startFrame);
+    return samples;
   }
 }

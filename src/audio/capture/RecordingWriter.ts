@@ -47,6 +47,15 @@ export class RecordingWriter {
     return run.length;
   }
 
+  /** True when `streamFrame` does not follow the frame before it in the same file. */
+  isSplice(streamFrame: number): boolean {
+    const span = this.entries.at(-1)?.part.span;
+    if (!span) return false;
+    const followingFrame = this.path.getSegment(streamFrame - 1).songFrame + 1;
+    const expectedFrame = followingFrame === span.endFrame ? span.startFrame : followingFrame;
+    return this.path.getSegment(streamFrame).songFrame !== expectedFrame;
+  }
+
   /** Takes back samples that were written from `streamFrame` on. */
   subtract(streamFrame: number, samples: Float32Array): void {
     this.visitRuns(streamFrame, streamFrame + samples.length, (part, segment) => {
@@ -93,8 +102,16 @@ export class RecordingWriter {
     return candidates.find((part) => part && containsFrame(part.span, songFrame));
   }
 
-  private createPart({ songFrame, loop }: PathSegment): RecordingPart {
+  /** A recording can start just before the loop that it turns on takes effect. */
+  private findLoop({ songFrame, loop }: PathSegment): FrameRange | null {
+    const loops = this.descriptor.kind === 'overdub' ? [loop, this.path.getLastSection().loop] : [];
+    return loops.find((range) => range && containsFrame(range, songFrame)) ?? null;
+  }
+
+  private createPart(segment: PathSegment): RecordingPart {
     const { descriptor, parts } = this;
+    const { songFrame } = segment;
+    const loop = this.findLoop(segment);
     const span = loop ?? { startFrame: songFrame, endFrame: Infinity };
     const startFrame = songFrame - span.startFrame;
     if (parts.length === 0) descriptor.entryFrame = startFrame;

@@ -1,10 +1,23 @@
+import { listRecordingIds } from '@/storage/audioFiles';
 import type { FileStore } from '@/storage/FileStore';
-import { getAudioPath, getRecordingDescriptorPath, RECORDING_DIRECTORY } from '@/storage/paths';
+import { getAudioPath, getRecordingDescriptorPath } from '@/storage/paths';
 
 import { getPartFileId, readDescriptor, type RecordingDescriptor } from './recordingDescriptor';
 
+function isFirstLoop(files: FileStore, recordingId: string): boolean {
+  try {
+    return readDescriptor(files, recordingId)?.kind === 'firstLoop';
+  } catch {
+    // `loadUnsavedRecording` reports a descriptor that cannot be read.
+    return false;
+  }
+}
+
+/** First loops come first, because one sets the tempo only of a song without clips. */
 export function listUnsavedRecordingIds(files: FileStore): string[] {
-  return files.list(RECORDING_DIRECTORY).map((name) => name.split('.')[0]);
+  const ids = listRecordingIds(files);
+  const firstLoopIds = ids.filter((id) => isFirstLoop(files, id));
+  return [...firstLoopIds, ...ids.filter((id) => !firstLoopIds.includes(id))];
 }
 
 /**

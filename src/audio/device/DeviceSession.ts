@@ -5,6 +5,12 @@ import { DeviceStreams } from './DeviceStreams';
 /** What must be open. The input implies the output. */
 export type DeviceDemand = 'none' | 'output' | 'input';
 
+interface DeviceSessionListener {
+  onChange(): void;
+  /** Called while `streams` is still set, so that everything that uses them can end. */
+  onClosing(): void;
+}
+
 /** Opens and closes the device, one step at a time, until it matches the latest demand. */
 export class DeviceSession {
   state: DeviceState = 'closed';
@@ -16,7 +22,7 @@ export class DeviceSession {
 
   constructor(
     private readonly device: AudioDevice,
-    private readonly onChange: () => void,
+    private readonly listener: DeviceSessionListener,
   ) {}
 
   isInputOpen(): boolean {
@@ -36,21 +42,23 @@ export class DeviceSession {
 
   /** The device returns to the microphone by itself when an inter-app source disappears. */
   noteInputChange(inputId: string): void {
-    if (!this.isInputOpen() || inputId === this.openSourceId) return;
+    const { openSourceId } = this;
+    if (openSourceId === null || openSourceId === MICROPHONE_SOURCE_ID) return;
+    if (inputId === openSourceId) return;
     this.inputSourceId = MICROPHONE_SOURCE_ID;
     this.openSourceId = MICROPHONE_SOURCE_ID;
   }
 
   /** The device stays unavailable until the next `reconcile`. */
   noteInterruption(): void {
-    this.dropStreams('unavailable');
-    void this.enqueueStep(() => this.close('unavailable'));
+    this.dropStreams();
+    void this.enqueueStep(() => this.close());
   }
 
   /** Also tries again what failed to open. Resolves when the outcome is in `state`. */
   reconcile(): Promise<void> {
     return this.enqueueStep(async () => {
-      if (this.demand === 'none') return this.close('closed');
+      if (this.demand === 'none') return this.close();
       await this.openOutput();
       if (this.demand === 'input') await this.openInput();
       else await this.closeInput();
@@ -62,19 +70,19 @@ export class DeviceSession {
       .then(step)
       .catch(() => {
         // The step's failure is reported through `state`; the device's error adds nothing.
-        if (!this.streams) this.state = this.demand === 'none' ? 'closed' : 'unavailable';
+        if (!this.streams) this.dropStreams();
       })
-      .then(this.onChange);
+      .then(() => this.listener.onChange());
     return this.lastStep;
   }
 
   private async openOutput(): Promise<void> {
     if (this.streams) return;
     this.state = 'opening';
-    this.onChange();
+    this.listener.onChange();
     this.streams = new DeviceStreams(this.device, await this.device.openOutput());
     this.state = 'ready';
-    this.onChange();
+    this.listener.onChange();
   }
 
   private async openInput(): Promise<void> {
@@ -98,14 +106,15 @@ export class DeviceSession {
     await this.device.closeInput();
   }
 
-  private async close(state: DeviceState): Promise<void> {
-    this.dropStreams(state);
-    this.onChange();
+  private async close(): Promise<void> {
+    this.dropStreams();
+    this.listener.onChange();
     await this.device.close();
   }
 
-  private dropStreams(state: DeviceState): void {
-    this.state = state;
+  private dropStreams(): void {
+    if (this.streams) this.listener.onClosing();
+    this.state = this.demand === 'none' ? 'closed' : 'unavailable';
     this.streams = null;
     this.openSourceId = null;
   }

@@ -17,8 +17,8 @@ export interface QueueSource {
   /** Stream frames play at the playback rate; output frames bypass it. */
   clock: 'stream' | 'output';
   render(startFrame: number, frameCount: number): PcmBlock;
-  /** For a source that is still being recorded: the end of the frames that are complete. */
-  getAvailableEndFrame?(): number;
+  /** For a source that is being recorded: the first incomplete one of these frames, or Infinity. */
+  findIncompleteFrame?(startFrame: number, endFrame: number): number;
 }
 
 /** Keeps one device queue filled from one source. */
@@ -77,12 +77,13 @@ export class QueueFeed {
     const position = this.getSourceFrame(currentFrame);
     if (this.endFrame >= position + LOOKAHEAD_FRAME_COUNT * rate) return false;
 
-    // In a loop shorter than the latency the input arrives too late, and enters a cycle later.
+    const blockEndFrame = this.endFrame + Math.floor(BLOCK_FRAME_COUNT * rate);
+    // Incomplete frames wait for their input, but not until the queue runs empty.
     const limitFrame = Math.max(
-      this.source.getAvailableEndFrame?.() ?? Infinity,
-      position + MIN_LOOKAHEAD_FRAME_COUNT * rate,
+      this.source.findIncompleteFrame?.(this.endFrame, blockEndFrame) ?? Infinity,
+      Math.floor(position + MIN_LOOKAHEAD_FRAME_COUNT * rate),
     );
-    const frameCount = Math.floor(Math.min(BLOCK_FRAME_COUNT * rate, limitFrame - this.endFrame));
+    const frameCount = Math.min(blockEndFrame, limitFrame) - this.endFrame;
     if (frameCount < CROSSFADE_FRAME_COUNT) return false;
     this.queue?.enqueue(this.source.render(this.endFrame, frameCount));
     this.endFrame += frameCount;

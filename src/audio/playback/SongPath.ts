@@ -17,6 +17,13 @@ export interface PathSegment {
   loop: FrameRange | null;
 }
 
+/** From `streamFrame` on, the song frames that were also played `delayFrameCount` earlier. */
+export interface PathRepeat {
+  streamFrame: number;
+  frameCount: number;
+  delayFrameCount: number;
+}
+
 export function containsFrame(range: FrameRange, frame: number): boolean {
   return frame >= range.startFrame && frame < range.endFrame;
 }
@@ -27,6 +34,10 @@ export function getRangeLength(range: FrameRange): number {
 
 export function isSameRange(first: FrameRange | null, second: FrameRange | null): boolean {
   return first?.startFrame === second?.startFrame && first?.endFrame === second?.endFrame;
+}
+
+function getSongEndFrame(segment: PathSegment): number {
+  return segment.songFrame + segment.frameCount;
 }
 
 /**
@@ -82,6 +93,22 @@ export class SongPath {
       frame += segment.frameCount;
     }
     return segments;
+  }
+
+  /** The repeats from `startFrame` up to `endFrame` of what was played from `sinceFrame` on. */
+  findRepeats(startFrame: number, endFrame: number, sinceFrame: number): PathRepeat[] {
+    const repeats: PathRepeat[] = [];
+    for (const later of this.getSegments(startFrame, endFrame)) {
+      for (const earlier of this.getSegments(sinceFrame, later.streamFrame)) {
+        const songFrame = Math.max(earlier.songFrame, later.songFrame);
+        const frameCount = Math.min(getSongEndFrame(earlier), getSongEndFrame(later)) - songFrame;
+        if (frameCount <= 0) continue;
+        const streamFrame = later.streamFrame + songFrame - later.songFrame;
+        const earlierFrame = earlier.streamFrame + songFrame - earlier.songFrame;
+        repeats.push({ streamFrame, frameCount, delayFrameCount: streamFrame - earlierFrame });
+      }
+    }
+    return repeats;
   }
 
   getJumpFrames(startFrame: number, endFrame: number): number[] {

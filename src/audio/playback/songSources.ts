@@ -3,7 +3,7 @@ import type { FrameRange } from '@/song/timing';
 
 import type { PcmBlock } from '../device/AudioDevice';
 import { createSilentBlock } from '../dsp/pcmBlock';
-import { planTrack, type TrackPlan } from '../render/planTrack';
+import { needsFadeOut, planTrack, type TrackPlan } from '../render/planTrack';
 import { applyEdgeFade, EDGE_FADE_FRAME_COUNT, renderTrackBlock } from '../render/renderTrackBlock';
 import type { AudioFileReader } from '../wav/AudioFileReader';
 import type { QueueSource } from './QueueFeed';
@@ -39,6 +39,12 @@ export function renderAlongPath(
   return block;
 }
 
+function continuesAcrossWrap(plan: TrackPlan): boolean {
+  return plan.clips.some(
+    (clip) => clip.endFrame === plan.range.endFrame && !needsFadeOut(plan, clip),
+  );
+}
+
 export interface TrackSourceOptions {
   song: Song;
   trackIndex: number;
@@ -58,7 +64,12 @@ export function createTrackSource(options: TrackSourceOptions): QueueSource {
     const range = loop ?? songRange;
     const plan = plansByRange.get(range) ?? planTrack(song, clips, range);
     plansByRange.set(range, plan);
-    return renderTrackBlock(plan, songFrame, frameCount, reader);
+    const block = renderTrackBlock(plan, songFrame, frameCount, reader);
+    const endIndex = range.endFrame - songFrame;
+    const isNearEnd = endIndex < frameCount + EDGE_FADE_FRAME_COUNT;
+    // A plan is a cycle, but without a loop nothing follows the end of the song.
+    if (!loop && isNearEnd && continuesAcrossWrap(plan)) applyEdgeFade(block, endIndex);
+    return block;
   }
 
   return {

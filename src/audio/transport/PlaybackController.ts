@@ -2,6 +2,7 @@ import type { LoopRegion, Song } from '@/song/model';
 import { DEFAULT_SETTINGS, type Settings } from '@/song/settings';
 import { convertBeatRangeToFrames, convertBeatsToFrames, type FrameRange } from '@/song/timing';
 
+import { isMonitorable } from '../capture/monitorSource';
 import type { Recorder } from '../capture/Recorder';
 import type { AudioOutput } from '../device/AudioDevice';
 import { Playback } from '../playback/Playback';
@@ -95,9 +96,7 @@ export class PlaybackController {
       song,
       metronomeSound: settings.metronomeSound,
       isMetronomeEnabled: settings.metronomeEnabled,
-      recordings: writingRecorders.filter(
-        (recorder) => isOwn(recorder) && (recorder.options.kind === 'overdub' || recorder.loop),
-      ),
+      recordings: writingRecorders.filter(isOwn).filter(isMonitorable),
       isEndingWithSong: this.isEndingWithSong,
     });
     player.pump();

@@ -8,6 +8,7 @@ import { getEndFrame, scheduleEnd } from './captureTiming';
 /** A running recording stops when less storage than this is free. */
 const MIN_FREE_BYTE_COUNT = 20 * 1024 * 1024;
 const STORAGE_CHECK_INTERVAL_FRAME_COUNT = SAMPLE_RATE;
+const INITIAL_WRITE_FRAME_COUNT = SAMPLE_RATE;
 /** How long a closing recording waits for input that is overdue. */
 const INPUT_TIMEOUT_FRAME_COUNT = 1.5 * SAMPLE_RATE;
 
@@ -17,6 +18,15 @@ export interface RecorderSetListener {
   onRecordingFinished(recording: FinishedRecording): void;
   /** The audio is on disk, but could not be turned into clips. */
   onRecordingUnfinished(recordingId: string): void;
+}
+
+/** Writes the input that has arrived, until it reaches stream frame `untilFrame`. */
+function drainInput(recorder: Recorder, currentFrame: number, untilFrame = Infinity): void {
+  try {
+    while (recorder.writtenFrame < untilFrame && recorder.consumeInput(currentFrame));
+  } catch {
+    // What was written before the error still becomes a clip.
+  }
 }
 
 /** The recordings that are being written: the open one, and those that await their last input. */
@@ -33,9 +43,12 @@ export class RecorderSet {
     private readonly listener: RecorderSetListener,
   ) {}
 
-  add(recorder: Recorder): void {
+  /** A recording that starts in the past may be heard at once, so its start is written now. */
+  add(recorder: Recorder, currentFrame: number): void {
     this.recorders.push(recorder);
     this.nextStorageCheckFrame = 0;
+    const frameCount = INITIAL_WRITE_FRAME_COUNT * recorder.rateChange.rate;
+    drainInput(recorder, currentFrame, recorder.options.startFrame + frameCount);
   }
 
   /** Writes the input that has arrived. Returns the reason if recording cannot continue. */
@@ -64,7 +77,7 @@ export class RecorderSet {
 
   /** Ends `recorder` after the input that has arrived, without waiting for more. */
   closeAtArrivedInput(recorder: Recorder, currentFrame: number): void {
-    this.drainInput(recorder, currentFrame);
+    drainInput(recorder, currentFrame);
     scheduleEnd(
       recorder,
       Math.min(recorder.endFrame, getEndFrame(recorder, recorder.writtenFrame)),
@@ -74,16 +87,8 @@ export class RecorderSet {
   /** Finishes every recording at once. They must be closed. */
   finishAll(currentFrame: number): void {
     for (const recorder of this.recorders) {
-      this.drainInput(recorder, currentFrame);
+      drainInput(recorder, currentFrame);
       this.finish(recorder);
-    }
-  }
-
-  private drainInput(recorder: Recorder, currentFrame: number): void {
-    try {
-      while (recorder.consumeInput(currentFrame));
-    } catch {
-      // What was written before the error still becomes a clip.
     }
   }
 

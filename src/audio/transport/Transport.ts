@@ -1,23 +1,20 @@
-import type { Song } from '@/song/model';
 import { getBeatsPerBar, getSongEndBeat } from '@/song/timing';
-import type { FileStore } from '@/storage/FileStore';
 
-import type { Latency } from '../capture/latency';
 import { OnsetDetector } from '../capture/OnsetDetector';
-import { Recorder } from '../capture/Recorder';
+import type { Recorder } from '../capture/Recorder';
 import type { AudioOutput } from '../device/AudioDevice';
-import type { DeviceStreams } from '../device/DeviceStreams';
-import { getRangeLength } from '../playback/SongPath';
 import type { Timeline } from '../playback/Timeline';
 import {
+  findLastCycle,
   getEndFrame,
-  getFixedEndFrame,
   getLengthRule,
   getStartFrame,
   scheduleEnd,
 } from './captureTiming';
+import { createOpenRecorder, createRecorder } from './createRecorder';
 import type { PlaybackController } from './PlaybackController';
 import type { RecorderSet, RecordingFault } from './RecorderSet';
+import { getHeardFrame, type TransportContext } from './transportContext';
 import {
   assertTransition,
   type CaptureRequest,
@@ -25,21 +22,6 @@ import {
   getOpenRecorder,
   type TransportState,
 } from './transportState';
-
-/** What the transport needs for one command: an open device and a song. */
-export interface TransportContext {
-  streams: DeviceStreams;
-  song: Song;
-  latency: Latency;
-  timeMs: number;
-  files: FileStore;
-  createId(): string;
-}
-
-/** The output frame that is heard at `timeMs`. */
-export function getHeardFrame(context: TransportContext, timeMs = context.timeMs): number {
-  return context.streams.estimateOutputFrame(timeMs) - context.latency.outputFrameCount;
-}
 
 /** The state machine behind Play, Stop and Record. Call `synchronize` after each command. */
 export class Transport {
@@ -68,14 +50,14 @@ export class Transport {
   }
 
   seek(beat: number): void {
-    if (this.state.mode !== 'idle' && this.state.mode !== 'playing') return;
-    if (this.recorderSet.recorders.length > 0) return;
+    const isOnlyPlaying = this.state.mode === 'playing' && this.recorderSet.recorders.length === 0;
+    if (this.state.mode !== 'idle' && !isOnlyPlaying) return;
     this.restingBeat = beat;
     this.playback.seek(beat);
   }
 
   startCapture(context: TransportContext, request: CaptureRequest): void {
-    const { settings } = this.playback;
+    const { settings } = context;
     const timeline = this.playback.getTimeline();
     const tapFrame = getHeardFrame(context, request.tapTimeMs);
     if (this.state.mode === 'playing' && timeline) {
@@ -93,7 +75,7 @@ export class Transport {
     } else {
       // With nothing to play along to, the song starts at the tap itself.
       const outputFrame = context.song.clips.length === 0 ? tapFrame : undefined;
-      this.beginRecording(this.startTimeline(context, request, outputFrame));
+      this.beginRecording(context, this.startTimeline(context, request, outputFrame));
     }
   }
 
@@ -120,19 +102,16 @@ export class Transport {
     this.recorderSet.finishAll(currentFrame);
   }
 
-  /** Records the cycle before the tap from the input ring buffer, as far as it is in time. */
+  /** Records the cycle before the tap from the input ring buffer. */
   captureLastCycle(context: TransportContext, request: CaptureRequest): void {
     const timeline = this.playback.getTimeline();
     if (this.state.mode !== 'playing' || !timeline) return;
     const tapFrame = timeline.getStreamFrame(getHeardFrame(context, request.tapTimeMs));
-    const { loop } = timeline.path.getSegment(tapFrame);
-    const endFrame = this.playback.settings.snapEnabled ? timeline.snapToBeat(tapFrame) : tapFrame;
-    const steadyFrame = Math.max(0, Math.ceil(timeline.rates.getLastChange().streamFrame));
-    if (!loop || endFrame <= steadyFrame) return;
-    const startFrame = Math.max(steadyFrame, endFrame - getRangeLength(loop));
-    const recorder = this.createRecorder(context, request, timeline, startFrame);
-    scheduleEnd(recorder, endFrame);
-    this.recorderSet.add(recorder);
+    const cycle = findLastCycle(timeline, tapFrame, context.settings.snapEnabled);
+    if (!cycle) return;
+    const recorder = createRecorder(context, request, timeline, cycle.startFrame);
+    scheduleEnd(recorder, cycle.endFrame);
+    this.recorderSet.add(recorder, context.streams.output.getCurrentFrame());
   }
 
   /** Runs at every device event. Returns the reason if a recording had to be ended. */
@@ -172,10 +151,10 @@ export class Transport {
       const onsetFrame = state.detector.findOnsetFrame();
       if (onsetFrame === null) return;
       const outputFrame = onsetFrame - context.latency.totalFrameCount;
-      this.beginRecording(this.startTimeline(context, state.request, outputFrame));
+      this.beginRecording(context, this.startTimeline(context, state.request, outputFrame));
     } else if ('pendingRecorder' in state) {
       const recorder = state.pendingRecorder;
-      if (streamFrame >= recorder.options.startFrame) this.beginRecording(recorder);
+      if (streamFrame >= recorder.options.startFrame) this.beginRecording(context, recorder);
     } else if ('recorder' in state) {
       if (streamFrame >= state.recorder.endFrame) this.transitionTo({ mode: 'playing' });
     } else if (this.playback.hasReachedEnd(heardFrame)) {
@@ -190,14 +169,14 @@ export class Transport {
     tapOutputFrame: number,
   ): void {
     const { kind } = request;
-    const lengthRule = getLengthRule(kind, this.playback.settings);
+    const lengthRule = getLengthRule(kind, context.settings);
     if (lengthRule === 'tempo') {
-      return this.beginRecording(this.startTimeline(context, request, tapOutputFrame));
+      return this.beginRecording(context, this.startTimeline(context, request, tapOutputFrame));
     }
     const tapFrame = timeline.getStreamFrame(tapOutputFrame);
     const moveFrame = kind === 'overdub' ? timeline.findSectionMoveFrame(tapFrame) : null;
     if (moveFrame !== null) {
-      const pendingRecorder = this.createOpenRecorder(context, request, timeline, moveFrame);
+      const pendingRecorder = createOpenRecorder(context, request, timeline, moveFrame);
       return this.transitionTo({ mode: 'awaitingBoundary', pendingRecorder });
     }
     const closingRecorders = this.recorderSet.recorders.filter(
@@ -209,7 +188,7 @@ export class Transport {
       ...closingRecorders.map(({ endFrame }) => endFrame),
     );
     if (kind !== 'overdub') timeline.leaveLoop(startFrame);
-    this.beginRecording(this.createOpenRecorder(context, request, timeline, startFrame));
+    this.beginRecording(context, createOpenRecorder(context, request, timeline, startFrame));
   }
 
   /** Starts playback at the playhead, with a recorder at its first frame. */
@@ -219,7 +198,7 @@ export class Transport {
     outputFrame: number | undefined,
     countInBeatCount = 0,
   ): Recorder {
-    const lengthRule = getLengthRule(request.kind, this.playback.settings);
+    const lengthRule = getLengthRule(request.kind, context.settings);
     const isOnBeat = lengthRule === 'beats' || countInBeatCount > 0;
     const beat = isOnBeat ? Math.round(this.restingBeat) : this.restingBeat;
     const timeline = this.playback.start(context.streams.output, context.song, {
@@ -230,44 +209,11 @@ export class Transport {
       isTempoRebased: lengthRule === 'tempo',
     });
     this.restingBeat = timeline.getBeat(0);
-    return this.createOpenRecorder(context, request, timeline, 0);
+    return createOpenRecorder(context, request, timeline, 0);
   }
 
-  private createOpenRecorder(
-    context: TransportContext,
-    request: CaptureRequest,
-    timeline: Timeline,
-    startFrame: number,
-  ): Recorder {
-    const recorder = this.createRecorder(context, request, timeline, startFrame);
-    const barCount = request.kind === 'linear' ? null : this.playback.settings.fixedLengthBarCount;
-    if (barCount !== null) scheduleEnd(recorder, getFixedEndFrame(recorder, barCount));
-    return recorder;
-  }
-
-  private createRecorder(
-    { song, streams, latency, files, createId }: TransportContext,
-    { trackId, kind }: CaptureRequest,
-    timeline: Timeline,
-    startFrame: number,
-  ): Recorder {
-    return new Recorder({
-      id: createId(),
-      songId: song.id,
-      trackId,
-      trackIndex: song.tracks.findIndex((track) => track.id === trackId),
-      kind,
-      lengthRule: getLengthRule(kind, this.playback.settings),
-      files,
-      timeline,
-      input: streams.input.ring,
-      startFrame,
-      latencyFrameCount: latency.totalFrameCount,
-    });
-  }
-
-  private beginRecording(recorder: Recorder): void {
-    this.recorderSet.add(recorder);
+  private beginRecording({ streams }: TransportContext, recorder: Recorder): void {
+    this.recorderSet.add(recorder, streams.output.getCurrentFrame());
     this.transitionTo(createRecordingState(recorder));
   }
 

@@ -16,7 +16,8 @@ import type { EngineEvent, EngineStatus, RecordingStopReason } from '../engineSt
 import type { AudioFileReader } from '../wav/AudioFileReader';
 import { PlaybackController } from './PlaybackController';
 import { RecorderSet } from './RecorderSet';
-import { getHeardFrame, Transport, type TransportContext } from './Transport';
+import { Transport } from './Transport';
+import { getHeardFrame, type TransportContext } from './transportContext';
 import { getTransportStatus } from './transportViews';
 
 export interface TransportRunnerOptions {
@@ -44,9 +45,12 @@ export class TransportRunner {
     });
     this.transport = new Transport(new PlaybackController(reader), recorderSet);
     this.route = device.getRoute();
-    this.session = new DeviceSession(device, () => {
-      this.route = device.getRoute();
-      this.runCommand();
+    this.session = new DeviceSession(device, {
+      onChange: () => {
+        this.changeRoute(device.getRoute(), false);
+        this.runCommand();
+      },
+      onClosing: () => this.interrupt('interruption', { isPlaybackStopped: true }),
     });
     device.subscribe((event) => this.handleDeviceEvent(event));
   }
@@ -108,7 +112,6 @@ export class TransportRunner {
         this.changeRoute(event.route, event.isOutputLost);
         break;
       case 'interruptionBegan':
-        this.interrupt('interruption', { isPlaybackStopped: true });
         this.session.noteInterruption();
         break;
       case 'interruptionEnded':
@@ -170,12 +173,12 @@ export class TransportRunner {
     this.runCommand();
   }
 
-  private applyGains({ streams, song }: TransportContext): void {
+  private applyGains({ streams, song, settings }: TransportContext): void {
     for (const track of song.tracks) {
       streams.setBusGain(track.index, getTrackGain(track, song.tracks));
     }
     if (this.calibration) return;
-    streams.setBusGain(CUE_BUS_INDEX, this.transport.playback.settings.metronomeVolume);
+    streams.setBusGain(CUE_BUS_INDEX, settings.metronomeVolume);
   }
 
   private getContext(): TransportContext | null {
@@ -184,7 +187,7 @@ export class TransportRunner {
     if (!streams || !song) return null;
     const { device, files, createId } = this.options;
     const latency = getLatency(this.route, settings, inputSourceId === MICROPHONE_SOURCE_ID);
-    return { streams, song, latency, timeMs: device.getTimeMs(), files, createId };
+    return { streams, song, settings, latency, timeMs: device.getTimeMs(), files, createId };
   }
 
   private reportStatus(): void {

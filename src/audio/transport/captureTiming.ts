@@ -2,12 +2,13 @@
 
 import { fitTempoToLoop } from '@/song/fitTempo';
 import type { Settings } from '@/song/settings';
-import { convertBeatsToFrames, getBeatsPerBar } from '@/song/timing';
+import { convertBeatsToFrames, type FrameRange, getBeatsPerBar } from '@/song/timing';
 
 import { MIN_RECORDING_FRAME_COUNT } from '../capture/finishRecording';
 import type { Recorder } from '../capture/Recorder';
 import type { RecordingDescriptor } from '../capture/recordingDescriptor';
 import type { RecordingKind } from '../engineStatus';
+import { getRangeLength } from '../playback/SongPath';
 import type { Timeline } from '../playback/Timeline';
 
 export function getLengthRule(
@@ -54,6 +55,19 @@ export function getFixedEndFrame(recorder: Recorder, barCount: number): number {
   const { timeline, startFrame } = recorder.options;
   const beatCount = barCount * getBeatsPerBar(timeline.timeSignature);
   return getEndFrame(recorder, startFrame + convertBeatsToFrames(beatCount, timeline.baseTempoBpm));
+}
+
+/** The cycle that ends at `tapFrame`, as far as it was played at the current rate. */
+export function findLastCycle(
+  timeline: Timeline,
+  tapFrame: number,
+  isSnapped: boolean,
+): FrameRange | null {
+  const endFrame = isSnapped ? timeline.snapToBeat(tapFrame) : tapFrame;
+  const { loop } = timeline.path.getSegment(endFrame - 1);
+  const steadyFrame = Math.max(0, Math.ceil(timeline.rates.getLastChange().streamFrame));
+  if (!loop || endFrame <= steadyFrame) return null;
+  return { startFrame: Math.max(steadyFrame, endFrame - getRangeLength(loop)), endFrame };
 }
 
 /** Sets the end of a recording. A first loop starts to repeat there, even if that is in the past. */

@@ -6,6 +6,7 @@ import { selectOpenSong } from '../editor/editorSelectors';
 import { selectSongById } from '../library/librarySelectors';
 import { showNotice } from '../notices/noticeSlice';
 import type { AppStore, AppThunk, RootState } from '../types';
+import { runInForeground } from './foreground';
 import { refreshPermission } from './microphone';
 import { recoverRecording } from './recoverRecordings';
 import { saveRecording } from './saveRecording';
@@ -49,21 +50,10 @@ function handleEngineEvent(event: EngineEvent): AppThunk {
     if (event.type === 'status') dispatch(setEngineStatus(event.status));
     else if (event.type === 'recordingFinished') void dispatch(saveRecording(event.recording));
     else if (event.type === 'recordingUnfinished') dispatch(recoverRecording(event.recordingId));
-    else dispatch(showNoticeInForeground(STOP_MESSAGES[event.reason]));
-  };
-}
-
-function showNoticeInForeground(message: string): AppThunk {
-  return (dispatch, getState, { services }) => {
-    if (getState().transport.isForeground) {
-      dispatch(showNotice({ message }));
-      return;
+    else {
+      const message = STOP_MESSAGES[event.reason];
+      dispatch(runInForeground(() => dispatch(showNotice({ message }))));
     }
-    const unsubscribe = services.subscribeToForeground((isForeground) => {
-      if (!isForeground) return;
-      unsubscribe();
-      dispatch(showNotice({ message }));
-    });
   };
 }
 

@@ -1,5 +1,6 @@
 import { showNotice } from '../notices/noticeSlice';
 import type { AppThunk } from '../types';
+import { runInForeground } from './foreground';
 import { selectIsRecording } from './transportSelectors';
 import { setInputSources, setPermission } from './transportSlice';
 
@@ -12,10 +13,14 @@ export function refreshPermission(): AppThunk<Promise<void>> {
 
 /** Asks the user if the system still allows that. Resolves to whether it is granted. */
 export function requestPermission(): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { services }) => {
-    const permission = await services.requestMicrophonePermission();
-    dispatch(setPermission(permission));
-    return permission === 'granted';
+  return async (dispatch, getState, { services }) => {
+    const isGranted = (): boolean => getState().transport.permission === 'granted';
+    await dispatch(refreshPermission());
+    if (isGranted()) return true;
+    dispatch(setPermission(await services.requestMicrophonePermission()));
+    // On Android the request puts the app in the background, where the device is closed.
+    await new Promise<void>((resolve) => dispatch(runInForeground(resolve)));
+    return isGranted();
   };
 }
 
@@ -29,7 +34,7 @@ export function selectInputSource(sourceId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { engine }) => {
     if (selectIsRecording(getState())) return;
     // An inter-app source needs the permission too, and connects only once it is granted.
-    if (getState().transport.permission !== 'granted') await dispatch(requestPermission());
+    await dispatch(requestPermission());
     await engine.session.selectInputSource(sourceId);
     if (engine.session.inputSourceId === sourceId) return;
     const message = 'Could not connect to that source. Using the microphone.';

@@ -8,10 +8,22 @@ import type { AppThunk } from '../types';
 import { selectEngineStatus } from './transportSelectors';
 import { setPreviewSongId } from './transportSlice';
 
+/**
+ * How the transport starts depends on whether the song has clips, so a stopped recording that will
+ * give an empty song its first one does not wait for its closing beat.
+ */
+export function finishStoppedRecording(): AppThunk {
+  return (_dispatch, getState, { engine }) => {
+    const isSongEmpty = selectOpenSong(getState())?.clips.length === 0;
+    if (isSongEmpty && selectEngineStatus(getState()).mode === 'idle') engine.finishCaptureNow();
+  };
+}
+
 export function togglePlayback(): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { engine }) => {
+  return async (dispatch, getState, { engine }) => {
     if (selectEngineStatus(getState()).mode !== 'idle') return engine.stop();
     if (engine.session.state !== 'ready') await engine.session.reconcile();
+    dispatch(finishStoppedRecording());
     const song = selectOpenSong(getState());
     if (song) engine.play(getPlaybackRate(song));
   };

@@ -9,6 +9,7 @@ import { undoEdit, updateSong } from '../history/historyThunks';
 import { showNotice } from '../notices/noticeSlice';
 import type { AppThunk, RootState } from '../types';
 import { requestPermission } from './microphone';
+import { finishStoppedRecording } from './playbackThunks';
 import {
   selectCanCaptureLastCycle,
   selectDeviceDemand,
@@ -55,6 +56,7 @@ function prepareTrack(song: Song): AppThunk<string | null> {
 
 function startRecording(tapTimeMs: number): AppThunk {
   return (dispatch, getState, { engine }) => {
+    dispatch(finishStoppedRecording());
     const song = selectOpenSong(getState());
     const { mode, recordings } = selectEngineStatus(getState());
     if (!song || isCaptureMode(mode)) return;
@@ -107,7 +109,10 @@ export function captureLastCycle(tapAgeMs = 0): AppThunk {
     const song = selectOpenSong(getState());
     if (!song || !selectCanCaptureLastCycle(getState())) return;
     const trackId = dispatch(prepareTrack(song));
-    if (trackId !== null) engine.captureLastCycle({ trackId, kind: 'overdub', tapTimeMs });
+    if (trackId === null) return;
+    engine.captureLastCycle({ trackId, kind: 'overdub', tapTimeMs });
+    if (selectIsRecording(getState())) return;
+    dispatch(showNotice({ message: 'Nothing to keep yet. Play along with the loop first.' }));
   };
 }
 

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CalibrationResult } from '@/audio/capture/LatencyCalibration';
 import { type InputSource, MICROPHONE_SOURCE_ID } from '@/audio/device/AudioDevice';
 import type { EngineStatus } from '@/audio/engineStatus';
-import type { PermissionStatus } from '@/services/Services';
+import type { PedalKey, PermissionStatus } from '@/services/Services';
 
 /** Why the Record button did not record. */
 export type RecordPrompt = 'microphoneDenied' | 'lowStorage' | 'tracksFull';
@@ -14,6 +14,11 @@ export type CalibrationState =
   | { state: 'failed'; reason: 'microphoneDenied' }
   | CalibrationResult;
 
+interface PedalPress {
+  key: PedalKey;
+  timeMs: number;
+}
+
 interface TransportSliceState {
   status: EngineStatus;
   permission: PermissionStatus;
@@ -23,6 +28,7 @@ interface TransportSliceState {
   previewSongId: string | null;
   calibration: CalibrationState;
   isForeground: boolean;
+  lastPedalPress: PedalPress | null;
 }
 
 const initialState: TransportSliceState = {
@@ -51,6 +57,7 @@ const initialState: TransportSliceState = {
   previewSongId: null,
   calibration: { state: 'ready' },
   isForeground: true,
+  lastPedalPress: null,
 };
 
 const transportSlice = createSlice({
@@ -87,6 +94,9 @@ const transportSlice = createSlice({
     setForeground(state, action: PayloadAction<boolean>) {
       state.isForeground = action.payload;
     },
+    setLastPedalPress(state, action: PayloadAction<PedalPress>) {
+      state.lastPedalPress = action.payload;
+    },
   },
 });
 
@@ -100,5 +110,6 @@ export const {
   setCalibration,
   resetCalibration,
   setForeground,
+  setLastPedalPress,
 } = transportSlice.actions;
 export const transportReducer = transportSlice.reducer;

@@ -1,0 +1,13 @@
+import type { AppThunk } from '../types';
+
+/** Calls `callback` now or, if the app is in the background, when it returns. */
+export function runInForeground(callback: () => void): AppThunk {
+  return (_dispatch, getState, { services }) => {
+    if (getState().transport.isForeground) return callback();
+    const unsubscribe = services.subscribeToForeground((isForeground) => {
+      if (!isForeground) return;
+      unsubscribe();
+      callback();
+    });
+  };
+}
