@@ -76,6 +76,16 @@ test.each([-200, 200])('correcting a drift of %i ppm does not click', async (inp
   expect(measureMaxStep(readClipFile(rig, rig.getSong().clips[0]))).toBeLessThan(1.2 * toneStep);
 });
 
+test('a first loop without the metronome is not spliced while the clock estimate moves', async () => {
+  const rig = await createEditorRig({ device: { inputDriftPpm: 2000 } });
+  rig.device.inputSignal = (timeSec) => timeSec / 10;
+  await recordFor(rig, 2000);
+  await rig.advance(200);
+  const samples = readClipFile(rig, rig.getSong().clips[0]);
+  const expectedRise = 90_000 / (SAMPLE_RATE * 1.002) / 10;
+  expect(samples[93_000] - samples[3000]).toBeCloseTo(expectedRise, 6);
+});
+
 test('with clocks 50 ppm apart and dropped input, an overdub after an hour lands within 2 ms', async () => {
   const rig = await createEditorRig({
     device: { inputDriftPpm: 50, jitterMs: 6, inputBlockFrameCount: 2048 },

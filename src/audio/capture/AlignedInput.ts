@@ -11,9 +11,15 @@ export const MAX_LAST_CYCLE_SEC = 60;
 const RING_FRAME_COUNT = (MAX_LAST_CYCLE_SEC + 4) * SAMPLE_RATE;
 const SPLICE_FRAME_COUNT = 240;
 
-// A correction is a splice, so it waits for a larger error while the input may be in use.
-const IDLE_TOLERANCE_FRAME_COUNT = convertMillisecondsToFrames(0.2);
-const IN_USE_TOLERANCE_FRAME_COUNT = convertMillisecondsToFrames(1.2);
+/** `unaccompanied`: a first loop is recorded with nothing to play along to. */
+export type InputUse = 'idle' | 'accompanied' | 'unaccompanied';
+
+/** A correction is a splice, so it waits for a larger error the less alignment matters. */
+const TOLERANCE_FRAME_COUNTS: Record<InputUse, number> = {
+  idle: convertMillisecondsToFrames(0.2),
+  accompanied: convertMillisecondsToFrames(1.2),
+  unaccompanied: convertMillisecondsToFrames(20),
+};
 
 interface InputStream {
   sampleRate: number;
@@ -45,7 +51,7 @@ export class AlignedInput {
     this.stream = null;
   }
 
-  append(samples: Float32Array, sampleRate: number, timeMs: number, isInUse: boolean): void {
+  append(samples: Float32Array, sampleRate: number, timeMs: number, use: InputUse): void {
     const isNewStream = this.stream?.sampleRate !== sampleRate;
     if (!this.stream || isNewStream) this.stream = createInputStream(sampleRate);
     const { stream } = this;
@@ -57,8 +63,7 @@ export class AlignedInput {
     const block = stream.resampler.process(samples);
     stream.resampledFrameCount += block.length;
 
-    const tolerance = isInUse ? IN_USE_TOLERANCE_FRAME_COUNT : IDLE_TOLERANCE_FRAME_COUNT;
-    if (!isNewStream && Math.abs(error) <= tolerance) this.ring.append(block);
+    if (!isNewStream && Math.abs(error) <= TOLERANCE_FRAME_COUNTS[use]) this.ring.append(block);
     else this.appendShifted(block, error);
   }
 

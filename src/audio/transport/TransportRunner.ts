@@ -1,6 +1,7 @@
 import { getTrackGain } from '@/song/mixing';
 import type { FileStore } from '@/storage/FileStore';
 
+import type { InputUse } from '../capture/AlignedInput';
 import { InputMeter } from '../capture/InputMeter';
 import { getLatency } from '../capture/latency';
 import { type CalibrationResult, LatencyCalibration } from '../capture/LatencyCalibration';
@@ -130,12 +131,19 @@ export class TransportRunner {
   private receiveInput(samples: Float32Array, sampleRate: number): void {
     const { streams } = this.session;
     if (!streams) return;
-    const { state, recorderSet } = this.transport;
-    const isInUse = state.mode !== 'idle' || recorderSet.recorders.length > 0;
     const timeMs = this.options.device.getTimeMs();
     streams.observeClock();
-    streams.input.append(samples, sampleRate, timeMs, isInUse);
+    streams.input.append(samples, sampleRate, timeMs, this.getInputUse());
     this.inputMeter.addSamples(samples, timeMs);
+  }
+
+  private getInputUse(): InputUse {
+    const { state, recorderSet, playback } = this.transport;
+    const [recorder] = recorderSet.recorders;
+    if (!recorder) return state.mode === 'idle' ? 'idle' : 'accompanied';
+    const isAccompanied =
+      recorder.options.kind !== 'firstLoop' || playback.settings.metronomeEnabled;
+    return isAccompanied ? 'accompanied' : 'unaccompanied';
   }
 
   private pump(): void {
