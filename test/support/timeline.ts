@@ -69,7 +69,8 @@ function fireDrag(app, testId, from, to, finalState = State.END) {
   };
   return fireGesture(app, testId, [
     { ...start, state: State.BEGAN },
-    { ...moved, state: State.ACTIVE },
+    // The platforms measure the translation from the point of activation.
+    { ...moved, translationX: 0, translationY: 0, state: State.ACTIVE },
     { ...moved, state: State.ACTIVE },
     { ...moved, state: finalState },
   ]);

@@ -11,7 +11,7 @@ const INDEX_TOLERANCE = 1e-6;
 /** The part of a file that is heard, and how. */
 export type AudioSpan = Pick<Clip, 'offsetSec' | 'durationSec' | 'reversed' | 'gain'>;
 
-export interface BarRange {
+interface BarRange {
   /** Start of the first bar, from the start of the span as it is heard. Can be negative. */
   startSec: number;
   secondsPerBar: number;

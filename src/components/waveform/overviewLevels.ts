@@ -5,7 +5,7 @@ import { getBarLevels } from './barLevels';
 
 const MAX_OVERVIEW_ROW_COUNT = 3;
 
-export interface OverviewRow {
+interface OverviewRow {
   trackIndex: number;
   clips: Clip[];
 }

@@ -8,7 +8,7 @@ import {
   type ViewPosition,
 } from './viewRange';
 
-export interface PlayheadStep {
+interface PlayheadStep {
   previousBeat: number;
   beat: number;
   /** The range that the view rests on while the playhead is in it; null with looping off. */

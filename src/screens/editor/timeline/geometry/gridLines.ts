@@ -6,7 +6,7 @@ import type { DrawnRange } from './drawnRange';
 const MIN_LINE_SPACING = 12;
 const MIN_LABEL_SPACING = 36;
 
-export interface GridLine {
+interface GridLine {
   beat: number;
   /** The bar that starts here, from 1, if the ruler has room for its number. */
   barNumber: number | null;

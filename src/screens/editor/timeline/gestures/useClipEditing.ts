@@ -15,7 +15,7 @@ import {
 } from '../geometry/hitTesting';
 
 /** What the gestures in the lanes do. Each runs on the JavaScript thread. */
-export interface ClipEditing {
+interface ClipEditing {
   selectAt(point: LanePoint, pointsPerBeat: number): void;
   toggleAt(point: LanePoint, pointsPerBeat: number): void;
   selectArea(from: LanePoint, to: LanePoint): void;

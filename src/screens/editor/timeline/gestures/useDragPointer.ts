@@ -19,7 +19,7 @@ export interface Point {
 }
 
 /** A finger's position in the view, and where it touched down. */
-export interface DragPointer extends Point {
+interface DragPointer extends Point {
   origin: Point;
 }
 

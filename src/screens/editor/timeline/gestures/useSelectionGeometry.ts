@@ -9,7 +9,7 @@ import { useAppSelector } from '@/store/hooks';
 import { type ClipBox, placeClips } from '../geometry/clipBoxes';
 import type { SelectionLimits } from '../geometry/dragPreviews';
 
-export interface SelectionGeometry {
+interface SelectionGeometry {
   boxes: ClipBox[];
   limits: SelectionLimits;
 }
