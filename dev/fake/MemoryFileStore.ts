@@ -4,7 +4,7 @@ import type { FileHandle, FileStore } from '@/storage/FileStore';
 
 import { MemoryFile } from './MemoryFile';
 
-export interface FileMutation {
+interface FileMutation {
   operation: 'create' | 'write' | 'rename' | 'delete';
   path: string;
 }

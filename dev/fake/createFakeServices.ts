@@ -11,7 +11,7 @@ import { FakeAudioDevice, type FakeDeviceOptions } from './FakeAudioDevice';
 import { MemoryFileStore } from './MemoryFileStore';
 
 /** What the simulated system answers, and what the app asked of it. */
-export interface FakeSystem {
+interface FakeSystem {
   permission: PermissionStatus;
   /** The user's answer when the permission is requested while it is undetermined. */
   permissionAnswer: PermissionStatus;
@@ -32,14 +32,14 @@ export interface FakeSystem {
   setRenderError(isFailing: boolean): void;
 }
 
-export interface FakeServices extends Services {
+interface FakeServices extends Services {
   audioDevice: FakeAudioDevice;
   documentFiles: MemoryFileStore;
   cacheFiles: MemoryFileStore;
   system: FakeSystem;
 }
 
-export interface FakeServicesOptions {
+interface FakeServicesOptions {
   /** Existing documents, to simulate a later launch. */
   documentFiles?: MemoryFileStore;
   device?: Partial<FakeDeviceOptions>;

@@ -21,7 +21,7 @@ const RESAMPLE_SLICE_FRAME_COUNT = SAMPLE_RATE / 10;
 /** Covers how far the end can lie behind the written frames: half a beat and the tap's age. */
 const HISTORY_FRAME_COUNT = 8 * SAMPLE_RATE;
 
-export interface RecorderOptions {
+interface RecorderOptions {
   id: string;
   songId: string;
   trackId: string;

@@ -1,5 +1,5 @@
 /** Samples up to this magnitude pass the master soft clipper unchanged. */
-export const SOFT_CLIP_THRESHOLD = 0.9;
+const SOFT_CLIP_THRESHOLD = 0.9;
 
 const HEADROOM = 1 - SOFT_CLIP_THRESHOLD;
 

@@ -12,11 +12,11 @@ import { createTrackSource } from './songSources';
 import type { Timeline } from './Timeline';
 
 /** A recording that is heard while it is being made. */
-export interface MonitoredRecording {
+interface MonitoredRecording {
   createMonitorSource(): QueueSource;
 }
 
-export interface PlaybackContent {
+interface PlaybackContent {
   song: Song;
   metronomeSound: MetronomeSound;
   /** A count-in sounds either way. */

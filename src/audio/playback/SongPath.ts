@@ -1,7 +1,7 @@
 import type { FrameRange } from '@/song/timing';
 
 /** From `streamFrame` on, the song plays from `songFrame`, which lies inside `loop` if set. */
-export interface PathSection {
+interface PathSection {
   streamFrame: number;
   songFrame: number;
   loop: FrameRange | null;

@@ -10,7 +10,7 @@ import {
 import { RateMap } from './RateMap';
 import { containsFrame, isSameRange, SongPath } from './SongPath';
 
-export interface TimelineOptions {
+interface TimelineOptions {
   baseTempoBpm: number;
   timeSignature: TimeSignature;
   rate: number;

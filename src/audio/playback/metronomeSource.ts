@@ -7,7 +7,7 @@ import { CLICK_FRAME_COUNT, getClickSamples } from './clickSounds';
 import type { QueueSource } from './QueueFeed';
 import type { Timeline } from './Timeline';
 
-export interface MetronomeOptions {
+interface MetronomeOptions {
   sound: MetronomeSound;
   /** Beats from this one on are silent: 0 leaves only the count-in. */
   endBeat: number;

@@ -45,7 +45,7 @@ function continuesAcrossWrap(plan: TrackPlan): boolean {
   );
 }
 
-export interface TrackSourceOptions {
+interface TrackSourceOptions {
   song: Song;
   trackIndex: number;
   clips: Clip[];

@@ -11,7 +11,7 @@ import { containsFrame, isSameRange } from '../playback/SongPath';
 import { Timeline } from '../playback/Timeline';
 import type { AudioFileReader } from '../wav/AudioFileReader';
 
-export interface PlaybackStart {
+interface PlaybackStart {
   beat: number;
   /** The output frame at which `beat` sounds. It may be in the past. Default: as soon as possible. */
   outputFrame?: number;

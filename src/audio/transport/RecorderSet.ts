@@ -14,7 +14,7 @@ const INPUT_TIMEOUT_FRAME_COUNT = 1.5 * SAMPLE_RATE;
 
 export type RecordingFault = 'lowStorage' | 'writeError';
 
-export interface RecorderSetListener {
+interface RecorderSetListener {
   onRecordingFinished(recording: FinishedRecording): void;
   /** The audio is on disk, but could not be turned into clips. */
   onRecordingUnfinished(recordingId: string): void;

@@ -21,7 +21,7 @@ import { Transport } from './Transport';
 import { getHeardFrame, type TransportContext } from './transportContext';
 import { getTransportStatus } from './transportViews';
 
-export interface TransportRunnerOptions {
+interface TransportRunnerOptions {
   device: AudioDevice;
   files: FileStore;
   reader: AudioFileReader;

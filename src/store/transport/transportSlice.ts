@@ -6,9 +6,9 @@ import type { EngineStatus } from '@/audio/engineStatus';
 import type { PedalKey, PermissionStatus } from '@/services/Services';
 
 /** Why the Record button did not record. */
-export type RecordPrompt = 'microphoneDenied' | 'lowStorage' | 'tracksFull';
+type RecordPrompt = 'microphoneDenied' | 'lowStorage' | 'tracksFull';
 
-export type CalibrationState =
+type CalibrationState =
   | { state: 'ready' }
   | { state: 'measuring' }
   | { state: 'failed'; reason: 'microphoneDenied' }
