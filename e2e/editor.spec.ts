@@ -147,3 +147,20 @@ for (const [width, height] of [
     }
   });
 }
+
+test('a dismissed "Audio unavailable" returns when Play fails too', async ({ page }) => {
+  await page.addInitScript(() => {
+    window.AudioContext = class {
+      constructor() {
+        throw new Error('No audio device');
+      }
+    };
+  });
+  await openEditor(page, 'porch-groove');
+  await getButton(page, 'Dismiss').tap();
+  await expect(page.getByText('Audio unavailable')).toBeHidden();
+
+  await getButton(page, 'Play').tap();
+
+  await expect(page.getByText('Audio unavailable')).toBeVisible();
+});

@@ -4,7 +4,7 @@ import type { GestureResponderEvent, PressableProps } from 'react-native';
 /** Larger than any screen, so that a finger cannot leave the button and press it in again. */
 const PRESS_RETENTION_OFFSET = 10_000;
 
-export type TouchDownPressProps = Pick<
+type TouchDownPressProps = Pick<
   PressableProps,
   | 'onPressIn'
   | 'onPress'

@@ -15,7 +15,6 @@ import { useCalibrationOffer } from './useCalibrationOffer';
 
 /** Hints and notices float over the lanes, so that none of them moves or hides a control. */
 export function LaneNotices({ song }: { song: Song }): ReactElement {
-  const dispatch = useAppDispatch();
   const { deviceState, route } = useAppSelector(selectEngineStatus);
   const { headphoneReminder } = useAppSelector(selectSettings);
   const [isReminderDismissed, setIsReminderDismissed] = useState(false);
@@ -24,17 +23,7 @@ export function LaneNotices({ song }: { song: Song }): ReactElement {
   const isOnSpeaker = deviceState === 'ready' && route.outputKind === 'speaker';
   return (
     <View style={[StyleSheet.absoluteFill, styles.notices]}>
-      {deviceState === 'unavailable' ? (
-        <NoticeCard
-          isError
-          icon="warning"
-          title="Audio unavailable"
-          message="A call or another app may be using it. You can still edit your song."
-          action={{ label: 'Try Again', onPress: () => void dispatch(retryAudio()) }}
-        />
-      ) : (
-        <RecordingStatus song={song} />
-      )}
+      {deviceState === 'unavailable' ? <AudioUnavailableCard /> : <RecordingStatus song={song} />}
       {isOnSpeaker && headphoneReminder && !isReminderDismissed && (
         <NoticeCard
           icon="headphones"
@@ -59,6 +48,24 @@ export function LaneNotices({ song }: { song: Song }): ReactElement {
         />
       )}
     </View>
+  );
+}
+
+/** Dismissing frees the lanes for editing. The next failed attempt mounts the card anew. */
+function AudioUnavailableCard(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const [isDismissed, setIsDismissed] = useState(false);
+  if (isDismissed) return null;
+
+  return (
+    <NoticeCard
+      isError
+      icon="warning"
+      title="Audio unavailable"
+      message="A call or another app may be using it. You can still edit your song."
+      action={{ label: 'Try Again', onPress: () => void dispatch(retryAudio()) }}
+      onDismiss={() => setIsDismissed(true)}
+    />
   );
 }
 

@@ -5,7 +5,7 @@ import { getTrack } from '@/song/tracks';
 
 import { formatBarCount } from '../labels';
 
-export interface RecordingHint {
+interface RecordingHint {
   message: string;
   /** The step of the first loop, 1 to 3; absent for any other hint. */
   stepNumber?: number;
