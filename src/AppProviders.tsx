@@ -12,6 +12,7 @@ import { ErrorBoundary } from './screens/layout/ErrorBoundary';
 import type { Services } from './services/Services';
 import { ServicesContext, useServices } from './services/ServicesContext';
 import { EngineContext, useAppDispatch, useAppSelector } from './store/hooks';
+import { selectAreFirstSongsLoaded } from './store/library/librarySelectors';
 import { launchApp } from './store/persistence/launchApp';
 import type { AppStore } from './store/types';
 
@@ -52,19 +53,27 @@ export function AppProviders({
   );
 }
 
+/** A launch that takes longer shows the Song List's loading rows. */
+const MAX_SPLASH_DURATION_MS = 400;
+
 /** Loads the library and hides the splash screen. */
 function AppLauncher(): null {
   const dispatch = useAppDispatch();
   const services = useServices();
-  const isLoaded = useAppSelector((state) => state.library.isLoaded);
+  const areFirstSongsLoaded = useAppSelector(selectAreFirstSongsLoaded);
 
   useEffect(() => {
     void dispatch(launchApp());
   }, [dispatch]);
 
   useEffect(() => {
-    if (isLoaded) services.hideSplashScreen();
-  }, [isLoaded, services]);
+    if (areFirstSongsLoaded) {
+      services.hideSplashScreen();
+      return;
+    }
+    const timer = setTimeout(services.hideSplashScreen, MAX_SPLASH_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [areFirstSongsLoaded, services]);
 
   return null;
 }

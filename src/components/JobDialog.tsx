@@ -13,8 +13,8 @@ const JOB_TEXTS: Partial<Record<JobKind, { title: string; activity: string }>> =
   merge: { title: 'Merge tracks', activity: 'Merging…' },
   fitTempo: { title: 'Copy to song', activity: 'Fitting to tempo…' },
   import: { title: 'Import audio', activity: 'Importing…' },
-  backup: { title: 'Back up song', activity: 'Packing the song…' },
-  restore: { title: 'Import backup', activity: 'Restoring the song…' },
+  backup: { title: 'Export Backup', activity: 'Packing the song…' },
+  restore: { title: 'Import Backup', activity: 'Restoring the song…' },
 };
 
 export function JobDialog(): ReactElement {

@@ -7,6 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { AppProviders } from '@/AppProviders';
 import { createAppStore } from '@/store/createAppStore';
 import { selectOpenSong } from '@/store/editor/editorSelectors';
+import { selectAreAllSongsLoaded } from '@/store/library/librarySelectors';
 
 import { createFakeServices } from '../../dev/fake/createFakeServices';
 
@@ -101,7 +102,7 @@ export async function renderApp({
   }
 
   await advance(0);
-  await advanceUntil(() => !services.system.isSplashScreenVisible);
+  await advanceUntil(() => selectAreAllSongsLoaded(store.getState()));
 
   return {
     services,

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { setLoadPhase } from '@/store/library/librarySlice';
 import { deleteSong } from '@/store/library/songThunks';
 
 import { renderApp } from '../../../test/support/renderApp';
@@ -21,6 +22,15 @@ test('a link to an unknown song says so and leads to the Song List', async () =>
   await app.press('Show Songs');
 
   expect(app.getPathname()).toBe('/');
+});
+
+test('a link does not report its song as missing while the library is loading', async () => {
+  const app = await renderApp({ initialUrl: '/song/old-song' });
+
+  await app.dispatch(setLoadPhase('remainingSongs'));
+
+  expect(screen.getByLabelText('Loading song')).toBeOnTheScreen();
+  expect(screen.queryByText('Song not found')).toBeNull();
 });
 
 test('deleting the open song closes the audio device', async () => {

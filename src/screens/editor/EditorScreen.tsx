@@ -1,25 +1,26 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/EmptyState';
 import { selectOpenSong } from '@/store/editor/editorSelectors';
 import { useAppSelector } from '@/store/hooks';
-import { selectSongById } from '@/store/library/librarySelectors';
+import { selectAreAllSongsLoaded, selectSongById } from '@/store/library/librarySelectors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
+import { useTheme } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
 
 import { SongEditor } from './SongEditor';
 import { useEditorSession } from './useEditorSession';
 
 export function EditorScreen({ songId }: { songId: string }): ReactElement {
+  const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const openSong = useAppSelector(selectOpenSong);
-  const isSongMissing = useAppSelector(
-    (state) => state.library.isLoaded && selectSongById(state, songId) === null,
-  );
+  const hasSong = useAppSelector((state) => selectSongById(state, songId) !== null);
+  const areAllSongsLoaded = useAppSelector(selectAreAllSongsLoaded);
   useEditorSession(songId);
 
   const safeAreaPadding = {
@@ -31,7 +32,15 @@ export function EditorScreen({ songId }: { songId: string }): ReactElement {
   return (
     <View style={[styles.screen, safeAreaPadding]}>
       {openSong?.id === songId && <SongEditor song={openSong} />}
-      {isSongMissing && (
+      {!hasSong && !areAllSongsLoaded && (
+        <ActivityIndicator
+          aria-label="Loading song"
+          size="large"
+          color={colors.secondaryText}
+          style={styles.screen}
+        />
+      )}
+      {!hasSong && areAllSongsLoaded && (
         <EmptyState
           icon="search"
           title="Song not found"

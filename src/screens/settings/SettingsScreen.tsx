@@ -72,7 +72,7 @@ export function SettingsScreen(): ReactElement {
         </Group>
         <Group
           title="About"
-          footer="Your songs are stored only on this device. To keep a copy elsewhere, choose Back up in a song’s menu."
+          footer="Your songs are stored only on this device. To keep a copy elsewhere, choose Export Backup in a song’s menu."
         >
           <Row title="Version" value={appVersion} />
         </Group>

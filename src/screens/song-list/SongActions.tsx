@@ -47,7 +47,11 @@ export function SongActions({ action, onChange }: SongActionsProps): ReactElemen
         items={[
           { label: 'Rename', icon: 'rename', onPress: () => onChange({ songId, step: 'rename' }) },
           { label: 'Duplicate', icon: 'duplicate', onPress: handleDuplicate },
-          { label: 'Back up', icon: 'backup', onPress: () => void dispatch(exportBackup(songId)) },
+          {
+            label: 'Export Backup',
+            icon: 'backup',
+            onPress: () => void dispatch(exportBackup(songId)),
+          },
           {
             label: 'Delete',
             icon: 'delete',
@@ -59,7 +63,7 @@ export function SongActions({ action, onChange }: SongActionsProps): ReactElemen
       />
       <NameDialog
         isOpen={action?.step === 'rename'}
-        title="Rename song"
+        title="Rename Song"
         initialName={name}
         onSubmit={(newName) => dispatch(renameSong(songId, newName))}
         onClose={close}

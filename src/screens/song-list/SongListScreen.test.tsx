@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { selectSongsByDate } from '@/store/library/librarySelectors';
-import { markSongRecovered, setLibrary } from '@/store/library/librarySlice';
+import { markSongRecovered, setLibrary, setLoadPhase } from '@/store/library/librarySlice';
 import { createNewSong } from '@/store/library/songThunks';
 
 import { createFakeServices } from '../../../dev/fake/createFakeServices';
@@ -197,10 +197,10 @@ describe('the row menu', () => {
 describe('backups', () => {
   test('a shared backup can be imported as a second song', async () => {
     const app = await renderSongWithAudio();
-    await chooseMenuItem(app, 'Idea', 'Back up');
+    await chooseMenuItem(app, 'Idea', 'Export Backup');
     await app.advanceUntil(() => app.system.sharedFiles.length > 0);
     app.system.pickerFile = { name: 'Idea.zip', bytes: app.system.sharedFiles[0].bytes };
-    await app.press('Import backup');
+    await app.press('Import Backup');
     await app.advanceUntil(() => getListedNames().length === 2);
     expect(screen.getAllByRole('button', { name: /120 BPM · 4\/4 · 0:02/ })).toHaveLength(2);
   });
@@ -208,9 +208,25 @@ describe('backups', () => {
   test('a file that is no backup shows an error and adds nothing', async () => {
     const app = await renderSongList(['Idea']);
     app.system.pickerFile = { name: 'notes.txt', bytes: new Uint8Array(100) };
-    await app.press('Import backup');
+    await app.press('Import Backup');
     await app.advanceUntil(() => screen.queryByRole('alert'));
     expect(screen.getByRole('alert')).toHaveTextContent(/backup/);
     expect(getListedNames()).toEqual(['Idea']);
   });
+});
+
+test('a search shows loading rows instead of “No results” while songs are loading', async () => {
+  const app = await renderSongList(['Idea']);
+  await app.dispatch(setLoadPhase('remainingSongs'));
+
+  await app.press('Search');
+  await app.enterText('Search songs', 'waltz');
+
+  expect(screen.getByLabelText('Loading songs')).toBeOnTheScreen();
+  expect(screen.queryByText('No results')).toBeNull();
+});
+
+test('the splash screen is hidden once the songs are loaded', async () => {
+  const app = await renderApp();
+  expect(app.system.isSplashScreenVisible).toBe(false);
 });

@@ -10,6 +10,7 @@ import { useBackButton } from '@/components/useBackButton';
 import type { Song } from '@/song/model';
 import { importBackup } from '@/store/exchange/backupThunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectAreAllSongsLoaded } from '@/store/library/librarySelectors';
 import { stopPreview } from '@/store/transport/playbackThunks';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { SPACING } from '@/theme/tokens';
@@ -41,7 +42,7 @@ export function SongListScreen(): ReactElement {
   const isCovered = !isSplit && pathname !== '/';
 
   const songs = useListedSongs(isCovered && pathname !== '/settings');
-  const isLoaded = useAppSelector((state) => state.library.isLoaded);
+  const areAllSongsLoaded = useAppSelector(selectAreAllSongsLoaded);
   const damagedSongs = useAppSelector((state) => state.library.damagedSongs);
   const openSongId = useAppSelector((state) => (isSplit ? state.editor.songId : null));
   const now = useForegroundDate();
@@ -94,7 +95,6 @@ export function SongListScreen(): ReactElement {
   } as const;
 
   const renderEmptyList = (): ReactElement => {
-    if (!isLoaded) return <LoadingRows />;
     if (isSearching) {
       return (
         <EmptyState
@@ -121,7 +121,7 @@ export function SongListScreen(): ReactElement {
         onQueryChange={setQuery}
         isCollapsed={isScrolled || isWindowLow}
         canSearch={songs.length > 0}
-        canImport={isLoaded}
+        canImport={areAllSongsLoaded}
         onImport={() => void dispatch(importBackup())}
       />
       <FlatList
@@ -154,7 +154,8 @@ export function SongListScreen(): ReactElement {
             </View>
           )
         }
-        ListEmptyComponent={renderEmptyList()}
+        ListEmptyComponent={areAllSongsLoaded ? renderEmptyList() : null}
+        ListFooterComponent={areAllSongsLoaded ? null : <LoadingRows />}
       />
       {songs.length > 0 && !isSearching && (
         <Button

@@ -67,7 +67,7 @@ export function SongListToolbar({
           </AppText>
         )}
       </View>
-      <HeaderButton icon="import" label="Import backup" disabled={!canImport} onPress={onImport} />
+      <HeaderButton icon="import" label="Import Backup" disabled={!canImport} onPress={onImport} />
       <HeaderButton
         icon="search"
         label="Search"

@@ -30,3 +30,11 @@ export const selectSongNames = createSelector([selectSongs], (songs): string[] =
 );
 
 export const selectDefaultSongName = createSelector([selectSongNames], createDefaultSongName);
+
+export function selectAreFirstSongsLoaded({ library }: RootState): boolean {
+  return library.loadPhase === 'remainingSongs' || library.loadPhase === 'finished';
+}
+
+export function selectAreAllSongsLoaded({ library }: RootState): boolean {
+  return library.loadPhase === 'finished';
+}

@@ -10,8 +10,11 @@ export interface DamagedSong {
   reason: 'unreadable' | 'newerVersion';
 }
 
+/** Launch reads the top of the Song List first. The app is usable from `remainingSongs` on. */
+type LoadPhase = 'notStarted' | 'firstSongs' | 'remainingSongs' | 'finished';
+
 interface LibraryState {
-  isLoaded: boolean;
+  loadPhase: LoadPhase;
   songs: Record<string, Song>;
   damagedSongs: DamagedSong[];
   /** Songs with a recording that was recovered at launch, until they are opened. */
@@ -19,7 +22,7 @@ interface LibraryState {
 }
 
 const initialState: LibraryState = {
-  isLoaded: false,
+  loadPhase: 'notStarted',
   songs: {},
   damagedSongs: [],
   recoveredSongIds: [],
@@ -28,6 +31,7 @@ const initialState: LibraryState = {
 export const setLibrary = createAction<{ songs: Song[]; damagedSongs: DamagedSong[] }>(
   'library/setLibrary',
 );
+export const setLoadPhase = createAction<LoadPhase>('library/setLoadPhase');
 export const addSong = createAction<Song>('library/addSong');
 /** Takes the id of a song or of a damaged song. */
 export const removeSong = createAction<string>('library/removeSong');
@@ -46,9 +50,10 @@ export function libraryReducer(state = initialState, action: UnknownAction): Lib
   if (replaceSong.match(action)) return putSong(state, action.payload.song);
   if (addSong.match(action)) return putSong(state, action.payload);
   if (openSong.match(action)) return clearRecoveredMark(state, action.payload);
+  if (setLoadPhase.match(action)) return { ...state, loadPhase: action.payload };
   if (setLibrary.match(action)) {
     const songs = Object.fromEntries(action.payload.songs.map((song) => [song.id, song]));
-    return { ...state, isLoaded: true, songs, damagedSongs: action.payload.damagedSongs };
+    return { ...state, songs, damagedSongs: action.payload.damagedSongs };
   }
   if (removeSong.match(action)) {
     const songs = { ...state.songs };

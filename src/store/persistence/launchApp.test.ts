@@ -5,20 +5,32 @@ import { createStoreRig } from '../../../test/support/createStoreRig';
 import { createStoredLibrary, listNoticeMessages } from '../../../test/support/persistenceRig';
 import { createSongWithAudio, listPaths, snapshotFiles } from '../../../test/support/storedSongs';
 import { createAppStore } from '../createAppStore';
-import { selectSongsByDate } from '../library/librarySelectors';
+import {
+  selectAreAllSongsLoaded,
+  selectAreFirstSongsLoaded,
+  selectSongsByDate,
+} from '../library/librarySelectors';
 import { deleteSong, renameSong } from '../library/songThunks';
 import { enterEditor } from '../transport/editorSession';
 import { tapRecord } from '../transport/recordingThunks';
 import { launchApp } from './launchApp';
 
+function waitForFirstSongs(store) {
+  return new Promise((resolve) => {
+    store.subscribe(() => selectAreFirstSongsLoaded(store.getState()) && resolve());
+  });
+}
+
 describe('launchApp', () => {
-  it('has the library in the store before recovery and cleanup', async () => {
+  it('loads the songs after it has returned', async () => {
     const { documentFiles, song } = createStoredLibrary();
     const { store } = createAppStore(createFakeServices({ documentFiles }));
 
     const launch = store.dispatch(launchApp());
-    expect(store.getState().library).toMatchObject({ isLoaded: true, songs: { [song.id]: song } });
+    expect(selectAreFirstSongsLoaded(store.getState())).toBe(false);
+
     await launch;
+    expect(selectSongsByDate(store.getState())).toEqual([song]);
   });
 
   it('keeps unsaved changes when it is dispatched again', async () => {
@@ -71,9 +83,11 @@ describe('launchApp with a large library', () => {
     app = createAppStore(services);
   });
 
-  it('shows the top of the Song List at once, and the rest afterwards', async () => {
+  it('shows the top of the Song List first, and the rest afterwards', async () => {
     const launch = app.store.dispatch(launchApp());
+    await waitForFirstSongs(app.store);
     expect(selectSongsByDate(app.store.getState())).toEqual(songs.slice(0, 24));
+    expect(selectAreAllSongsLoaded(app.store.getState())).toBe(false);
 
     await launch;
     expect(selectSongsByDate(app.store.getState())).toEqual(songs);
@@ -81,6 +95,7 @@ describe('launchApp with a large library', () => {
 
   it('keeps what the user changes while the rest is loading', async () => {
     const launch = app.store.dispatch(launchApp());
+    await waitForFirstSongs(app.store);
     app.store.dispatch(renameSong(songs[0].id, 'Renamed'));
     app.store.dispatch(deleteSong(songs[1].id));
     await launch;
@@ -95,6 +110,7 @@ describe('launchApp with a large library', () => {
     new SongRepository(services.documentFiles).save(copy);
 
     const launch = app.store.dispatch(launchApp());
+    await waitForFirstSongs(app.store);
     app.store.dispatch(deleteSong(songs[0].id));
     await Promise.all([app.persistence.flush(), launch]);
     expect(listPaths(services.documentFiles, 'audio/')).toHaveLength(2 * SONG_COUNT);

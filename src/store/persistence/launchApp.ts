@@ -1,10 +1,10 @@
 import { runJob } from '@/jobs/runJob';
 import { listRecordingIds } from '@/storage/audioFiles';
 import { TEMPORARY_DIRECTORIES } from '@/storage/paths';
-import type { StoredLibrary } from '@/storage/SongRepository';
+import type { SongRepository, StoredLibrary } from '@/storage/SongRepository';
 
 import { discardCachePath } from '../exchange/systemFiles';
-import { setLibrary } from '../library/librarySlice';
+import { setLibrary, setLoadPhase } from '../library/librarySlice';
 import { showNotice } from '../notices/noticeSlice';
 import { updateSettings } from '../settings/settingsSlice';
 import { recoverRecordings } from '../transport/recoverRecordings';
@@ -14,48 +14,47 @@ import type { AppThunk } from '../types';
 const FIRST_SONG_COUNT = 24;
 
 /**
- * The settings and the top of the Song List are in the store when this returns. It resolves once
- * the other songs are loaded and unreferenced audio is deleted.
+ * The settings are in the store when this returns. It resolves once every song is loaded and
+ * unreferenced audio is deleted.
  */
 export function launchApp(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { persistence }) => {
-    if (getState().library.isLoaded) return;
+  return async (dispatch, getState, { services, persistence }) => {
+    if (getState().library.loadPhase !== 'notStarted') return;
+    dispatch(setLoadPhase('firstSongs'));
     for (const path of TEMPORARY_DIRECTORIES) dispatch(discardCachePath(path));
     try {
-      dispatch(loadFirstDocuments());
+      dispatch(updateSettings(persistence.settingsRepository.load()));
+      // Recovery needs every song, and must be over before the user can start another recording.
+      const needsRecovery = listRecordingIds(services.documentFiles).length > 0;
+      const songCount = needsRecovery ? Infinity : FIRST_SONG_COUNT;
+      dispatch(addToLibrary(await loadSongs(persistence.songRepository, songCount)));
     } catch {
       // Without the songs, recovery and cleanup would take all audio for unreferenced.
-      dispatch(addToLibrary([]));
+      dispatch(setLoadPhase('finished'));
       const message = 'Couldn’t open your songs. Close Riffspool and open it again.';
       dispatch(showNotice({ message, tone: 'error' }));
       return;
     }
     dispatch(recoverRecordings());
-    await dispatch(loadRemainingSongs());
+    if (persistence.songRepository.hasUnloadedSongs()) {
+      dispatch(setLoadPhase('remainingSongs'));
+      dispatch(addToLibrary(await loadSongs(persistence.songRepository, Infinity)));
+    }
+    dispatch(setLoadPhase('finished'));
     await persistence.deleteUnreferencedAudio();
   };
 }
 
-function loadFirstDocuments(): AppThunk {
-  return (dispatch, _getState, { services, persistence }) => {
-    dispatch(updateSettings(persistence.settingsRepository.load()));
-    // Recovery needs every song, and must be over before the user can start another recording.
-    const needsRecovery = listRecordingIds(services.documentFiles).length > 0;
-    const songCount = needsRecovery ? Infinity : FIRST_SONG_COUNT;
-    dispatch(addToLibrary([persistence.songRepository.load(songCount)]));
-  };
-}
-
-function loadRemainingSongs(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { persistence: { songRepository } }) =>
-    runJob({}, async (job) => {
-      const batches: StoredLibrary[] = [];
-      while (songRepository.hasUnloadedSongs()) {
-        await job.completeWork(0);
-        batches.push(songRepository.load(1));
-      }
-      if (batches.length > 0) dispatch(addToLibrary(batches));
-    });
+/** Reads one song a step, so that frames are painted while slow storage is read. */
+function loadSongs(repository: SongRepository, maxSongCount: number): Promise<StoredLibrary[]> {
+  return runJob({}, async (job) => {
+    const batches: StoredLibrary[] = [];
+    while (repository.hasUnloadedSongs() && batches.length < maxSongCount) {
+      await job.completeWork(0);
+      batches.push(repository.load(1));
+    }
+    return batches;
+  });
 }
 
 function addToLibrary(batches: StoredLibrary[]): AppThunk {
