@@ -46,7 +46,6 @@ function StickyTitle(props: ClipTitleProps): ReactElement {
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
     <View style={{ width, overflow: 'hidden' }}>
-      {' '}
       <Animated.View style={offsetStyle}>
         <TitleText title={props.title} color={props.color} width={props.width} />
       </Animated.View>
