@@ -75,14 +75,17 @@ function SheetPanel({
       style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }]}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-        <View style={styles.header}>
-          <View style={styles.grabber} />
-          <AppText role="heading" variant="headline" numberOfLines={2} style={styles.title}>
-            {title}
-          </AppText>
-          {isDismissible && (
-            <IconButton icon="close" label="Close" onPress={onClose} style={styles.closeButton} />
-          )}
+        {/* A sticky child's style moves to a native wrapper, so the layout is one level down. */}
+        <View>
+          <View style={styles.header}>
+            <View style={styles.grabber} />
+            <AppText role="heading" variant="headline" numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            {isDismissible && (
+              <IconButton icon="close" label="Close" onPress={onClose} style={styles.closeButton} />
+            )}
+          </View>
         </View>
         <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
           <IsInSheetContext value>{children}</IsInSheetContext>
