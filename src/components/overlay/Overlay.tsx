@@ -88,6 +88,8 @@ function OverlayLayer({
       aria-label={label}
       aria-modal={isTopmost}
       aria-hidden={!isTopmost}
+      // Flattening would drop the escape gesture, and reparent and blur an autofocused field.
+      collapsable={false}
       onAccessibilityEscape={onRequestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
