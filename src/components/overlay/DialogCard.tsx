@@ -46,6 +46,7 @@ export function DialogCard({
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           <View style={styles.heading}>
@@ -86,6 +87,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.sheet,
     overflow: 'hidden',
   },
+  // With the default flexGrow of 1, Yoga stretches the card to the height of the window.
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.lg, padding: SPACING.xl },
   heading: { alignItems: 'center', gap: SPACING.sm },
   text: { alignSelf: 'stretch', textAlign: 'center' },
