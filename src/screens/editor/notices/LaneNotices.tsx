@@ -23,7 +23,6 @@ export function LaneNotices({ song }: { song: Song }): ReactElement {
   const isOnSpeaker = deviceState === 'ready' && route.outputKind === 'speaker';
   return (
     <View style={[StyleSheet.absoluteFill, styles.notices]}>
-      {deviceState === 'unavailable' ? <AudioUnavailableCard /> : <RecordingStatus song={song} />}
       {isOnSpeaker && headphoneReminder && !isReminderDismissed && (
         <NoticeCard
           icon="headphones"
@@ -47,6 +46,7 @@ export function LaneNotices({ song }: { song: Song }): ReactElement {
           onDismiss={calibrationOffer.dismiss}
         />
       )}
+      {deviceState === 'unavailable' ? <AudioUnavailableCard /> : <RecordingStatus song={song} />}
     </View>
   );
 }

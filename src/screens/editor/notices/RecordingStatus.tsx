@@ -52,23 +52,24 @@ export function RecordingStatus({ song }: { song: Song }): ReactElement | null {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Low enough to fit under the name of the lowest lane.
   hint: {
     alignSelf: 'center',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.sm,
-    paddingRight: 14,
-    borderRadius: 19,
+    gap: 6,
+    padding: 5,
+    paddingRight: SPACING.md,
+    borderRadius: 15,
     backgroundColor: colors.text,
     boxShadow: colors.shadow,
     pointerEvents: 'none',
   },
   badge: {
-    width: 22,
-    height: 22,
-    borderRadius: 11,
+    width: 20,
+    height: 20,
+    borderRadius: 10,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.recordFill,

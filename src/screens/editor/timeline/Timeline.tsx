@@ -32,7 +32,7 @@ interface TimelineProps {
   onRenameTrack: (trackId: string) => void;
   /** Fills the corner left of the ruler. */
   rulerAccessory?: ReactNode;
-  /** Covers the lanes, and lets through the touches that it does not take. */
+  /** Covers the lanes that fit whole, and lets through the touches that it does not take. */
   laneOverlay?: ReactNode;
 }
 
@@ -54,6 +54,7 @@ function SongTimeline(props: TimelineProps & { song: Song; size: ViewportSize })
   const firstLoopStartBeat = useFirstLoopStartBeat();
   const loop = useLoopDisplay(song, playhead.beat, firstLoopStartBeat);
   const revealBeat = useViewFollowing(viewport, song, playhead.beat, firstLoopStartBeat);
+  const cutLaneHeight = props.size.height % props.size.laneHeight;
 
   return (
     <>
@@ -81,7 +82,7 @@ function SongTimeline(props: TimelineProps & { song: Song; size: ViewportSize })
           onRevealBeat={revealBeat}
         />
         <PlayheadLine viewport={viewport} beat={playhead.beat} />
-        <View style={styles.overlay}>{props.laneOverlay}</View>
+        <View style={[styles.overlay, { marginBottom: cutLaneHeight }]}>{props.laneOverlay}</View>
       </View>
     </>
   );
