@@ -3,14 +3,11 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { createElement } from 'react';
 
-import { App } from '@/App';
+import { createApp } from '@/createApp';
 import { createPhoneServices } from '@/services/phone/createPhoneServices';
 
 // The app hides the splash screen once the library is loaded.
 void preventAutoHideAsync();
 
-const services = createPhoneServices();
-
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(createApp(createPhoneServices()));

@@ -1,9 +1,8 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 
-import { App } from '@/App';
+import { createApp } from '@/createApp';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 import { getFrameName, showDeviceFrame } from './page/deviceFrame';
@@ -17,7 +16,7 @@ async function startApp(options: PreviewOptions): Promise<void> {
   simulateDisplay(options);
   forwardTimelineWheel();
   const services = await createBrowserServices(options);
-  registerRootComponent(() => createElement(App, { services }));
+  registerRootComponent(createApp(services));
 }
 
 const options = parsePreviewOptions(location.search);
