@@ -23,12 +23,6 @@ import { readZipDirectory, type ZipEntry } from './zipDirectory';
 const MAX_DOCUMENT_BYTE_COUNT = 12 * 1024 * 1024;
 const MAX_ENTRY_NAME_LENGTH = 512;
 
-/** `validate` stops at the first issue, whereas parsing a crafted document collects millions. */
-const untrustedSongSchema = z
-  .unknown()
-  .refine((content) => z.validate(songSchema, content))
-  .pipe(songSchema);
-
 export interface BackupContents {
   song: Song;
   audioEntries: { file: AudioFile; entry: ZipEntry }[];
@@ -99,14 +93,17 @@ async function readSong(archive: FileHandle, entry: ZipEntry, job: Job): Promise
     await job.completeWork(0);
   }
 
-  const document = parseDocument(text, untrustedSongSchema);
+  // In a large song, parsing and validating each take a whole slice.
+  const document = parseDocument(text, z.unknown());
+  await job.completeWork(0);
   if (document.status === 'newerVersion') {
     throw new UserFacingError(
       'The backup has a newer formatVersion',
       'This backup is from a newer version of Riffspool. Update the app to open it.',
     );
   }
-  if (document.status === 'unreadable') {
+  // `validate` stops at the first issue, whereas `parse` would collect one per invalid field.
+  if (document.status === 'unreadable' || !z.validate(songSchema, document.content)) {
     throw createDamagedBackupError(`Entry "${entry.name}" is not a valid song document`);
   }
   await job.completeWork(0);

@@ -5,7 +5,6 @@ import { JobCancelledError } from '@/jobs/runJob';
 
 import { createFakeServices } from '../../dev/fake/createFakeServices';
 import { createBackupBytes, restoreBytes } from '../../test/support/backups';
-import { cancelAtProgress } from '../../test/support/createRenderRig';
 import {
   addStoredClip,
   createEmptySong,
@@ -123,11 +122,19 @@ describe('restoreBackup', () => {
     expect([...new Float32Array(bytes.buffer, getStoredByteCount(1, 0))]).toEqual([0.5, 0, 0]);
   });
 
-  it('leaves no file when cancelled', async () => {
-    await expect(restoreBytes(backupBytes, target, cancelAtProgress(0.5))).rejects.toThrow(
-      JobCancelledError,
-    );
-    expect(listPaths(target.documentFiles)).toEqual([]);
+  it('leaves no file when cancelled at any step', async () => {
+    for (let stepCount = 0; ; stepCount++) {
+      let checkCount = 0;
+      const signal = {
+        get aborted() {
+          return checkCount++ >= stepCount;
+        },
+      };
+      const result = await restoreBytes(backupBytes, target, { signal }).catch((error) => error);
+      if (!(result instanceof JobCancelledError)) break;
+      expect(listPaths(target.documentFiles)).toEqual([]);
+    }
+    expect(listPaths(target.documentFiles)).toHaveLength(2);
   });
 
   it('checks the free space before it writes', async () => {

@@ -39,10 +39,7 @@ export function restoreBackup(
       assertFreeSpace(context.documentFiles, byteCount);
       job.addWork(byteCount);
 
-      const newFilesByOldId = await extractAudioFiles(context, archive, contents, job);
-      const song = replaceAudioFiles(contents.song, newFilesByOldId);
-      await job.completeWork(0);
-      return cloneSong(song, context.createId, new Date().toISOString());
+      return await extractSong(context, archive, contents, job);
     } finally {
       archive.close();
     }
@@ -58,12 +55,12 @@ function assertExpansionRatio(archiveByteCount: number, audioByteCount: number):
   }
 }
 
-async function extractAudioFiles(
+async function extractSong(
   { documentFiles, createId }: RestoreContext,
   archive: FileHandle,
-  { audioEntries }: BackupContents,
+  { song, audioEntries }: BackupContents,
   job: Job,
-): Promise<Map<string, AudioFile>> {
+): Promise<Song> {
   const newFilesByOldId = new Map<string, AudioFile>();
   try {
     for (const { file, entry } of audioEntries) {
@@ -73,7 +70,9 @@ async function extractAudioFiles(
       await writeAudioFile(documentFiles, newFile, readZipEntry(archive, entry), job);
       await job.completeWork(0);
     }
-    return newFilesByOldId;
+    const restoredSong = replaceAudioFiles(song, newFilesByOldId);
+    await job.completeWork(0);
+    return cloneSong(restoredSong, createId, new Date().toISOString());
   } catch (error) {
     for (const file of newFilesByOldId.values()) deleteAudioFile(documentFiles, file.id);
     throw error;

@@ -52,6 +52,13 @@ describe('writeBackup', () => {
     });
   });
 
+  it('refuses more audio than a zip file can address', async () => {
+    firstFile.lengthSec = 2 ** 32 / (4 * firstFile.sampleRate);
+    await expect(writeBackup(services, song, cancelAtProgress(0))).rejects.toMatchObject({
+      userMessage: expect.stringContaining('4 GB'),
+    });
+  });
+
   it('leaves no file and no open handle when cancelled', async () => {
     await expect(writeBackup(services, song, cancelAtProgress(0.5))).rejects.toThrow(
       JobCancelledError,

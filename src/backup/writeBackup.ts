@@ -1,14 +1,13 @@
-import { strToU8 } from 'fflate';
-
 import type { RenderContext } from '@/audio/render/RenderContext';
 import { type Job, type JobOptions, runJob } from '@/jobs/runJob';
+import { UserFacingError } from '@/jobs/UserFacingError';
 import type { AudioFile, Song } from '@/song/model';
+import { MAX_EXPORT_BYTE_COUNT, prepareExportDirectory } from '@/storage/exportDirectories';
 import { createSafeFileName } from '@/storage/fileNames';
 import type { FileStore } from '@/storage/FileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
 import { serializeDocument } from '@/storage/parseDocument';
-import { EXPORT_DIRECTORY } from '@/storage/paths';
-import { ZipWriter } from '@/storage/ZipWriter';
+import { readChunks, ZipWriter } from '@/storage/ZipWriter';
 
 import {
   BACKUP_EXTENSION,
@@ -35,10 +34,11 @@ export function writeBackup(
       (sum, file) => sum + getAudioEntryByteCount(file),
       0,
     );
+    const directoryPath = prepareExportDirectory(cacheFiles, createId());
+    assertFitsInZip(audioByteCount);
     assertFreeSpace(cacheFiles, audioByteCount);
     job.addWork(audioByteCount);
 
-    const directoryPath = `${EXPORT_DIRECTORY}/${createId()}`;
     const cachePath = `${directoryPath}/${createSafeFileName(song.name, BACKUP_EXTENSION)}`;
     const zip = new ZipWriter(cacheFiles, cachePath);
     try {
@@ -53,36 +53,38 @@ export function writeBackup(
   });
 }
 
+function assertFitsInZip(audioByteCount: number): void {
+  if (audioByteCount <= MAX_EXPORT_BYTE_COUNT) return;
+  throw new UserFacingError(
+    `audioByteCount ${audioByteCount} exceeds ${MAX_EXPORT_BYTE_COUNT}`,
+    'A backup holds up to 4 GB of audio. Copy some clips to another song and back up each one.',
+  );
+}
+
 /** Returns the number of missing audio files. */
 async function addSong(zip: ZipWriter, files: FileStore, song: Song, job: Job): Promise<number> {
-  const documentBytes = strToU8(serializeDocument(song));
-  job.addWork(documentBytes.length);
+  const documentText = serializeDocument(song);
+  job.addWork(documentText.length);
   await job.completeWork(0);
-  await copyChunks(zip.addBytes(SONG_ENTRY_NAME, documentBytes), job);
+  await copyChunks(zip.addText(SONG_ENTRY_NAME, documentText), job);
 
   let missingFileCount = 0;
   for (const file of Object.values(song.audioFiles)) {
-    if (files.exists(file.path)) {
-      await copyChunks(addAudioFile(zip, files, file), job);
-    } else {
-      await copyChunks(zip.addBytes(getAudioEntryName(file.id), new Uint8Array(0)), job);
-      missingFileCount++;
-    }
+    const isMissing = !files.exists(file.path);
+    if (isMissing) missingFileCount++;
+    const chunks = isMissing ? [] : readAudioEntry(files, file);
+    await copyChunks(zip.addEntry(getAudioEntryName(file.id), chunks), job);
   }
   return missingFileCount;
 }
 
 /** The entry has exactly the length that the song states, as playback reads the file. */
-function* addAudioFile(zip: ZipWriter, files: FileStore, file: AudioFile): Generator<number, void> {
+function* readAudioEntry(files: FileStore, file: AudioFile): Generator<Uint8Array, void> {
+  const header = createAudioEntryHeader(file);
+  yield header;
   const source = files.open(file.path, 'read');
   try {
-    const entryName = getAudioEntryName(file.id);
-    yield* zip.addEntry(entryName, getAudioEntryByteCount(file), (byteOffset, byteCount) => {
-      const chunk = new Uint8Array(byteCount);
-      chunk.set(source.read(byteOffset, byteCount));
-      if (byteOffset === 0) chunk.set(createAudioEntryHeader(file));
-      return chunk;
-    });
+    yield* readChunks(source, header.length, getAudioEntryByteCount(file));
   } finally {
     source.close();
   }

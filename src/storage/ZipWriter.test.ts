@@ -1,4 +1,4 @@
-import { strToU8, unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync } from 'fflate';
 
 import { MemoryFileStore } from '../../dev/fake/MemoryFileStore';
 import { failMutations } from '../../test/support/storedSongs';
@@ -16,13 +16,22 @@ describe('ZipWriter', () => {
   it('writes entries that a zip reader extracts', () => {
     const { files, writer } = createWriter();
     Array.from(writer.addFile('1 Guitare 🎸.wav', files, 'source'));
-    Array.from(writer.addBytes('notes.txt', strToU8('text')));
+    Array.from(writer.addText('notes.txt', 'text'));
     writer.finish();
 
     expect(unzipSync(files.readBytes('archive.zip'))).toEqual({
       '1 Guitare 🎸.wav': SOURCE_BYTES,
       'notes.txt': strToU8('text'),
     });
+  });
+
+  it('keeps an emoji that lies between two chunks of a text', () => {
+    const { files, writer } = createWriter();
+    const text = `\n${'🎸'.repeat(10_000)}`;
+    Array.from(writer.addText('notes.txt', text));
+    writer.finish();
+
+    expect(strFromU8(unzipSync(files.readBytes('archive.zip'))['notes.txt'])).toBe(text);
   });
 
   it('copies at most 16 KB per step', () => {

@@ -1,9 +1,28 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
 import type { FileHandle, FileStore } from './FileStore';
 
 /** The CRC-32 of this many bytes takes about 2 ms on Hermes. */
 const CHUNK_BYTE_COUNT = 16 * 1024;
+/** Matches whole code points, so that no chunk ends within a surrogate pair. */
+const TEXT_CHUNK = /.{1,4096}/gsu;
+
+/** The bytes from `startOffset` up to `endOffset`. Those beyond the end of the file are zeros. */
+export function* readChunks(
+  source: FileHandle,
+  startOffset: number,
+  endOffset: number,
+): Generator<Uint8Array, void> {
+  for (let byteOffset = startOffset; byteOffset < endOffset; byteOffset += CHUNK_BYTE_COUNT) {
+    const chunk = new Uint8Array(Math.min(CHUNK_BYTE_COUNT, endOffset - byteOffset));
+    chunk.set(source.read(byteOffset, chunk.length));
+    yield chunk;
+  }
+}
+
+function* encodeChunks(text: string): Generator<Uint8Array, void> {
+  for (const [textChunk] of text.matchAll(TEXT_CHUNK)) yield strToU8(textChunk);
+}
 
 /** Streams uncompressed entries into a new zip file, one entry at a time. */
 export class ZipWriter {
@@ -25,31 +44,22 @@ export class ZipWriter {
   *addFile(entryName: string, files: FileStore, path: string): Generator<number, void> {
     const source = files.open(path, 'read');
     try {
-      yield* this.addEntry(entryName, source.getByteCount(), (byteOffset, byteCount) =>
-        source.read(byteOffset, byteCount),
-      );
+      yield* this.addEntry(entryName, readChunks(source, 0, source.getByteCount()));
     } finally {
       source.close();
     }
   }
 
-  /** Adds an entry with the content `bytes`. Yields the byte count of each copied chunk. */
-  addBytes(entryName: string, bytes: Uint8Array): Generator<number, void> {
-    return this.addEntry(entryName, bytes.length, (byteOffset, byteCount) =>
-      bytes.subarray(byteOffset, byteOffset + byteCount),
-    );
+  /** Adds an entry with `text` as UTF-8. Yields the byte count of each copied chunk. */
+  addText(entryName: string, text: string): Generator<number, void> {
+    return this.addEntry(entryName, encodeChunks(text));
   }
 
-  /** `readBytes` returns a range of the content. Yields the byte count of each copied chunk. */
-  *addEntry(
-    entryName: string,
-    entryByteCount: number,
-    readBytes: (byteOffset: number, byteCount: number) => Uint8Array,
-  ): Generator<number, void> {
+  /** Yields the byte count of each copied chunk. */
+  *addEntry(entryName: string, chunks: Iterable<Uint8Array>): Generator<number, void> {
     const entry = new ZipPassThrough(entryName);
     this.zip.add(entry);
-    for (let byteOffset = 0; byteOffset < entryByteCount; byteOffset += CHUNK_BYTE_COUNT) {
-      const chunk = readBytes(byteOffset, Math.min(CHUNK_BYTE_COUNT, entryByteCount - byteOffset));
+    for (const chunk of chunks) {
       entry.push(chunk);
       yield chunk.length;
     }

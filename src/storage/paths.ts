@@ -28,7 +28,7 @@ export function getRecordingDescriptorPath(recordingId: string): string {
 export const EXPORT_DIRECTORY = 'exports';
 
 /**
- * Deleted at launch and not before, since another app may read a shared file for some time.
- * The pasteboard writes to `imports` and the file picker to `picked`.
+ * Copies of files to import. The pasteboard writes to `imports`. The file picker writes to
+ * `DocumentPicker`, from where a complete copy moves to `picked`.
  */
-export const TEMPORARY_DIRECTORIES = [EXPORT_DIRECTORY, 'imports', 'picked'];
+export const IMPORT_DIRECTORIES = ['imports', 'DocumentPicker', 'picked'];

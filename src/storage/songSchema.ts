@@ -91,7 +91,7 @@ function hasValidLoopRegion({ loopStartBeat, loopEndBeat, baseTempoBpm }: Song):
 }
 
 /** Compiled, because launch validates every clip in the library: 14 times faster on Hermes. */
-export const songSchema: z.ZodType<Song> = z.compile(
+export const songSchema: z.ZodType<Song, Song> = z.compile(
   z
     .object({
       id: fileIdSchema,

@@ -10,10 +10,10 @@ import {
   getClipsBeatRange,
   getSongEndBeat,
 } from '@/song/timing';
+import { MAX_EXPORT_BYTE_COUNT, prepareExportDirectory } from '@/storage/exportDirectories';
 import { createSafeFileName } from '@/storage/fileNames';
 import type { FileStore } from '@/storage/FileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
-import { EXPORT_DIRECTORY } from '@/storage/paths';
 import { ZipWriter } from '@/storage/ZipWriter';
 
 import { runReadingJob } from '../wav/runReadingJob';
@@ -24,9 +24,6 @@ import { planTrack } from './planTrack';
 import type { RenderContext } from './RenderContext';
 
 export type { MixFormat };
-
-/** WAV and zip files have 32-bit size fields. */
-const MAX_OUTPUT_BYTE_COUNT = 4_290_000_000;
 
 /**
  * `song` is what is heard. `selection`, and `tracks` with one stem per track that has clips, apply
@@ -89,9 +86,9 @@ function listStems(song: Song): MixPart[] {
 }
 
 function assertOutputFits(files: FileStore, partByteCount: number, partCount: number): void {
-  if (partByteCount * partCount > MAX_OUTPUT_BYTE_COUNT) {
+  if (partByteCount * partCount > MAX_EXPORT_BYTE_COUNT) {
     throw new UserFacingError(
-      `partCount ${partCount} times partByteCount ${partByteCount} exceeds ${MAX_OUTPUT_BYTE_COUNT}`,
+      `partCount ${partCount} times partByteCount ${partByteCount} exceeds ${MAX_EXPORT_BYTE_COUNT}`,
       'The file would be larger than 4 GB. Choose M4A or a shorter selection.',
     );
   }
@@ -145,9 +142,9 @@ export function renderMix(
     const ratio = Math.max(1, convertBeatsToFrames(endBeat, song.tempoBpm)) / sourceFrameCount;
     const partByteCount = sourceFrameCount * ratio * bytesPerFrame;
     const parts = kind === 'tracks' ? listStems(song) : [{ name: song.name, clips: song.clips }];
+    const directoryPath = prepareExportDirectory(cacheFiles, context.createId());
     assertOutputFits(cacheFiles, partByteCount, parts.length);
 
-    const directoryPath = `${EXPORT_DIRECTORY}/${context.createId()}`;
     const getPath = (name: string, extension: string): string =>
       `${directoryPath}/${createSafeFileName(name, extension)}`;
     const range = { startFrame: 0, endFrame: sourceFrameCount };

@@ -3,7 +3,7 @@ import { unzipSync } from 'fflate';
 import { SAMPLE_RATE } from '@/song/timing';
 
 import { decodeMixWav } from '../../../test/support/createRenderRig';
-import { addTestClip, createEditorRig } from '../../../test/support/createStoreRig';
+import { addTestClip, createEditorRig, flushPromises } from '../../../test/support/createStoreRig';
 import { createStoredSongRig, listNoticeMessages } from '../../../test/support/persistenceRig';
 import {
   createTone,
@@ -62,6 +62,42 @@ describe('mixDown', () => {
     await rig.dispatch(mixDown(SHARE_SONG));
     const { bytes, mimeType } = rig.system.sharedFiles[0];
     expect(rig.device.pasteboard.content).toEqual({ bytes, mimeType });
+  });
+
+  it('leaves no file in the cache after Copy Audio', async () => {
+    await rig.dispatch(mixDown({ ...SHARE_SONG, destination: 'pasteboard' }));
+    expect(listPaths(rig.services.cacheFiles)).toEqual([]);
+  });
+
+  it('keeps only the last three of many shared files', async () => {
+    for (let index = 0; index < 5; index++) await rig.dispatch(mixDown(SHARE_SONG));
+    const sharedPaths = rig.system.sharedFiles.map(({ cachePath }) => cachePath);
+    expect(listPaths(rig.services.cacheFiles)).toEqual(sharedPaths.slice(-3));
+  });
+
+  it.each([
+    ['share', () => rig.system.sharedFiles.length > 0],
+    ['pasteboard', () => rig.device.pasteboard.content !== null],
+  ])('waits for the foreground with the destination "%s"', async (destination, isDelivered) => {
+    const outcome = rig.dispatch(mixDown({ ...SHARE_SONG, destination }));
+    rig.system.setForeground(false);
+    await new Promise((resolve) => {
+      rig.store.subscribe(() => rig.getState().job?.progress === 1 && resolve());
+    });
+    await flushPromises();
+    expect(isDelivered()).toBe(false);
+
+    rig.system.setForeground(true);
+    await outcome;
+    expect(isDelivered()).toBe(true);
+  });
+
+  it('keeps the screen awake while it renders', async () => {
+    const outcome = rig.dispatch(mixDown(SHARE_SONG));
+    expect(rig.system.isKeptAwake).toBe(true);
+
+    await outcome;
+    expect(rig.system.isKeptAwake).toBe(false);
   });
 
   it('renders the song as it was at the start', async () => {

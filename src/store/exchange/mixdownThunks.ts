@@ -5,7 +5,7 @@ import { selectOpenSong } from '../editor/editorSelectors';
 import { type JobOutcome, runStoreJob } from '../jobs/jobThunks';
 import { showNotice } from '../notices/noticeSlice';
 import type { AppThunk } from '../types';
-import { shareCacheFile } from './systemFiles';
+import { moveCacheFileToPasteboard, shareCacheFile } from './systemFiles';
 
 export interface MixdownRequest {
   scope: MixScope['kind'];
@@ -30,7 +30,7 @@ export function mixDown(request: MixdownRequest): AppThunk<Promise<JobOutcome>> 
       if (request.destination === 'share') {
         fileToShare = file;
       } else {
-        await engine.writePasteboard(file.cachePath, file.mimeType);
+        await dispatch(moveCacheFileToPasteboard(file.cachePath, file.mimeType));
         dispatch(
           showNotice({ message: 'Audio copied. Paste it in another app.', tone: 'success' }),
         );

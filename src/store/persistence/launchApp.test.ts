@@ -1,3 +1,4 @@
+import { prepareExportDirectory } from '@/storage/exportDirectories';
 import { SongRepository } from '@/storage/SongRepository';
 
 import { createFakeServices } from '../../../dev/fake/createFakeServices';
@@ -42,13 +43,27 @@ describe('launchApp', () => {
     expect(rig.getState().library.songs[song.id].name).toBe('Unsaved');
   });
 
-  it('deletes the exports and imports of earlier sessions, and no other cache file', async () => {
+  it('deletes old exports and the copies for imports, and no other cache file', async () => {
     const services = createFakeServices();
-    for (const path of ['exports/1/Song.wav', 'imports/2.mp3', 'fonts/3.ttf']) {
+    for (const path of [
+      'exports/1-a/Song.wav',
+      'imports/2.mp3',
+      'DocumentPicker/3',
+      'fonts/3.ttf',
+    ]) {
       services.cacheFiles.writeText(path, 'content');
     }
     await createAppStore(services).store.dispatch(launchApp());
     expect(listPaths(services.cacheFiles)).toEqual(['fonts/3.ttf']);
+  });
+
+  it('keeps a recent export, which another app may still read', async () => {
+    const services = createFakeServices();
+    const path = `${prepareExportDirectory(services.cacheFiles, 'a')}/Song.wav`;
+    services.cacheFiles.writeText(path, 'audio');
+
+    await createAppStore(services).store.dispatch(launchApp());
+    expect(listPaths(services.cacheFiles)).toEqual([path]);
   });
 
   it('tells the user and deletes nothing if the songs cannot be listed', async () => {

@@ -1,9 +1,8 @@
 import { runJob } from '@/jobs/runJob';
 import { listRecordingIds } from '@/storage/audioFiles';
-import { TEMPORARY_DIRECTORIES } from '@/storage/paths';
 import type { SongRepository, StoredLibrary } from '@/storage/SongRepository';
 
-import { discardCachePath } from '../exchange/systemFiles';
+import { cleanUpCache } from '../exchange/systemFiles';
 import { setLibrary, setLoadPhase } from '../library/librarySlice';
 import { showNotice } from '../notices/noticeSlice';
 import { updateSettings } from '../settings/settingsSlice';
@@ -21,7 +20,7 @@ export function launchApp(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, persistence }) => {
     if (getState().library.loadPhase !== 'notStarted') return;
     dispatch(setLoadPhase('firstSongs'));
-    for (const path of TEMPORARY_DIRECTORIES) dispatch(discardCachePath(path));
+    dispatch(cleanUpCache());
     try {
       dispatch(updateSettings(persistence.settingsRepository.load()));
       // Recovery needs every song, and must be over before the user can start another recording.

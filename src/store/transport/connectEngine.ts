@@ -10,7 +10,11 @@ import { runInForeground } from './foreground';
 import { refreshPermission } from './microphone';
 import { recoverRecording } from './recoverRecordings';
 import { saveRecording } from './saveRecording';
-import { selectBackgroundActivity, selectDeviceDemand } from './transportSelectors';
+import {
+  selectBackgroundActivity,
+  selectDeviceDemand,
+  selectShouldKeepAwake,
+} from './transportSelectors';
 import { setEngineStatus, setForeground } from './transportSlice';
 
 const STOP_MESSAGES: Record<RecordingStopReason, string> = {
@@ -86,10 +90,10 @@ export function connectEngine(store: AppStore): AppThunk {
       },
     );
     watchState(store, selectDeviceDemand, (demand) => engine.session.setDemand(demand));
-    watchState(store, selectBackgroundActivity, (activity) => {
-      services.audioDevice.setBackgroundActivity(activity);
-      services.setKeepAwake(activity !== 'none');
-    });
+    watchState(store, selectBackgroundActivity, (activity) =>
+      services.audioDevice.setBackgroundActivity(activity),
+    );
+    watchState(store, selectShouldKeepAwake, (isEnabled) => services.setKeepAwake(isEnabled));
 
     services.subscribeToForeground((isForeground) => {
       dispatch(setForeground(isForeground));

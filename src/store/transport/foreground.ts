@@ -11,3 +11,7 @@ export function runInForeground(callback: () => void): AppThunk {
     });
   };
 }
+
+export function waitForForeground(): AppThunk<Promise<void>> {
+  return (dispatch) => new Promise((resolve) => dispatch(runInForeground(resolve)));
+}

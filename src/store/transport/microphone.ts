@@ -1,6 +1,6 @@
 import { showNotice } from '../notices/noticeSlice';
 import type { AppThunk } from '../types';
-import { runInForeground } from './foreground';
+import { waitForForeground } from './foreground';
 import { selectIsRecording } from './transportSelectors';
 import { setInputSources, setPermission } from './transportSlice';
 
@@ -19,7 +19,7 @@ export function requestPermission(): AppThunk<Promise<boolean>> {
     if (isGranted()) return true;
     dispatch(setPermission(await services.requestMicrophonePermission()));
     // On Android the request puts the app in the background, where the device is closed.
-    await new Promise<void>((resolve) => dispatch(runInForeground(resolve)));
+    await dispatch(waitForForeground());
     return isGranted();
   };
 }

@@ -39,6 +39,11 @@ export function selectBackgroundActivity(state: RootState): BackgroundActivity {
   return selectEngineStatus(state).mode === 'idle' ? 'none' : 'playback';
 }
 
+/** iOS suspends a job when the screen locks. */
+export function selectShouldKeepAwake(state: RootState): boolean {
+  return selectBackgroundActivity(state) !== 'none' || state.job !== null;
+}
+
 /**
  * The microphone is open only in the editor, during a calibration and until a recording is
  * complete. In the background it stays open while the transport runs, because closing it
