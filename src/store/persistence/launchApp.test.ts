@@ -1,9 +1,11 @@
 import { prepareExportDirectory } from '@/storage/exportDirectories';
+import { getRecordingDescriptorPath } from '@/storage/paths';
 import { SongRepository } from '@/storage/SongRepository';
 
 import { createFakeServices } from '../../../dev/fake/createFakeServices';
 import { createStoreRig } from '../../../test/support/createStoreRig';
-import { createStoredLibrary, listNoticeMessages } from '../../../test/support/persistenceRig';
+import { getNoticeMessages } from '../../../test/support/musician';
+import { createStoredLibrary } from '../../../test/support/persistenceRig';
 import { createSongWithAudio, listPaths, snapshotFiles } from '../../../test/support/storedSongs';
 import { createAppStore } from '../createAppStore';
 import {
@@ -76,7 +78,7 @@ describe('launchApp', () => {
     };
 
     const rig = await createStoreRig({ documentFiles });
-    expect(listNoticeMessages(rig)).toEqual([expect.stringContaining('Couldn’t open your songs')]);
+    expect(getNoticeMessages(rig)).toEqual([expect.stringContaining('Couldn’t open your songs')]);
     expect(snapshotFiles(documentFiles)).toEqual(filesBefore);
   });
 });
@@ -129,6 +131,15 @@ describe('launchApp with a large library', () => {
     app.store.dispatch(deleteSong(songs[0].id));
     await Promise.all([app.persistence.flush(), launch]);
     expect(listPaths(services.documentFiles, 'audio/')).toHaveLength(2 * SONG_COUNT);
+  });
+
+  it('does not recover a recording that starts while the songs load', async () => {
+    const launch = app.store.dispatch(launchApp());
+    const descriptorPath = getRecordingDescriptorPath('running');
+    services.documentFiles.writeText(descriptorPath, '');
+
+    await launch;
+    expect(services.documentFiles.exists(descriptorPath)).toBe(true);
   });
 
   it('recovers a recording in a song that is far down the list', async () => {

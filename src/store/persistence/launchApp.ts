@@ -1,12 +1,12 @@
+import { listUnsavedRecordingIds } from '@/audio/capture/unsavedRecordings';
 import { runJob } from '@/jobs/runJob';
-import { listRecordingIds } from '@/storage/audioFiles';
 import type { SongRepository, StoredLibrary } from '@/storage/SongRepository';
 
 import { cleanUpCache } from '../exchange/systemFiles';
 import { setLibrary, setLoadPhase } from '../library/librarySlice';
 import { showNotice } from '../notices/noticeSlice';
 import { updateSettings } from '../settings/settingsSlice';
-import { recoverRecordings } from '../transport/recoverRecordings';
+import { recoverRecording } from '../transport/recoverRecordings';
 import type { AppThunk } from '../types';
 
 /** More rows than any screen shows. */
@@ -23,10 +23,12 @@ export function launchApp(): AppThunk<Promise<void>> {
     dispatch(cleanUpCache());
     try {
       dispatch(updateSettings(persistence.settingsRepository.load()));
-      // Recovery needs every song, and must be over before the user can start another recording.
-      const needsRecovery = listRecordingIds(services.documentFiles).length > 0;
-      const songCount = needsRecovery ? Infinity : FIRST_SONG_COUNT;
+      // Listed first, so that a recording that starts while the songs load is not among them.
+      const recordingIds = listUnsavedRecordingIds(services.documentFiles);
+      // An interrupted recording can belong to any song.
+      const songCount = recordingIds.length > 0 ? Infinity : FIRST_SONG_COUNT;
       dispatch(addToLibrary(await loadSongs(persistence.songRepository, songCount)));
+      for (const id of recordingIds) dispatch(recoverRecording(id));
     } catch {
       // Without the songs, recovery and cleanup would take all audio for unreferenced.
       dispatch(setLoadPhase('finished'));
@@ -34,7 +36,6 @@ export function launchApp(): AppThunk<Promise<void>> {
       dispatch(showNotice({ message, tone: 'error' }));
       return;
     }
-    dispatch(recoverRecordings());
     if (persistence.songRepository.hasUnloadedSongs()) {
       dispatch(setLoadPhase('remainingSongs'));
       dispatch(addToLibrary(await loadSongs(persistence.songRepository, Infinity)));

@@ -1,5 +1,5 @@
 import { finishRecording } from '@/audio/capture/finishRecording';
-import { listUnsavedRecordingIds, loadUnsavedRecording } from '@/audio/capture/unsavedRecordings';
+import { loadUnsavedRecording } from '@/audio/capture/unsavedRecordings';
 
 import { selectSongById } from '../library/librarySelectors';
 import { markSongRecovered } from '../library/librarySlice';
@@ -39,13 +39,5 @@ export function recoverRecording(recordingId: string): AppThunk {
     } catch {
       dispatch(showNotice({ message: FAILURE_MESSAGE, tone: 'error' }));
     }
-  };
-}
-
-/** Adds the recordings that a crash interrupted to their songs. */
-export function recoverRecordings(): AppThunk {
-  return (dispatch, _getState, { services }) => {
-    for (const id of listUnsavedRecordingIds(services.documentFiles))
-      dispatch(recoverRecording(id));
   };
 }
