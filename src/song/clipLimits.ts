@@ -9,7 +9,7 @@ import { getClipTracks } from './tracks';
 
 export const MAX_CLIP_GAIN = 2;
 export const MAX_DUPLICATE_BAR_COUNT = 64;
-/** Paste, duplicate and Copy to song refuse to take a song past this many clips. */
+/** Paste, duplicate, split and Copy to song refuse to take a song past this many clips. */
 export const MAX_CLIP_COUNT = 20_000;
 /** No edit shortens a clip below this. */
 export const MIN_CLIP_DURATION_SEC = 0.02;

@@ -1,5 +1,20 @@
 import type { AudioFile, Clip, Song } from './model';
 
+/** A clip that plays all of `file` as it is. */
+export function createClip(
+  file: AudioFile,
+  fields: Pick<Clip, 'id' | 'trackId' | 'startBeat'>,
+): Clip {
+  return {
+    ...fields,
+    audioFileId: file.id,
+    offsetSec: 0,
+    durationSec: file.lengthSec,
+    reversed: false,
+    gain: 1,
+  };
+}
+
 export function getTrackClips(song: Song, trackId: string): Clip[] {
   return song.clips.filter((clip) => clip.trackId === trackId);
 }

@@ -1,4 +1,4 @@
-import { addClips, removeClips } from './clips';
+import { addClips, createClip, removeClips } from './clips';
 import { isTrackAudible } from './mixing';
 import type { AudioFile, Clip, Song } from './model';
 import { getClipTracks, makeTrackAudible, updateTrack } from './tracks';
@@ -16,16 +16,7 @@ function joinClips(
   { audioFile, startBeat, durationSec }: JoinedAudio,
   { id, trackId }: Pick<Clip, 'id' | 'trackId'>,
 ): Song {
-  const joinedClip: Clip = {
-    id,
-    trackId,
-    audioFileId: audioFile.id,
-    startBeat,
-    offsetSec: 0,
-    durationSec,
-    reversed: false,
-    gain: 1,
-  };
+  const joinedClip = { ...createClip(audioFile, { id, trackId, startBeat }), durationSec };
   return addClips(removeClips(song, sourceClips), [joinedClip], [audioFile]);
 }
 

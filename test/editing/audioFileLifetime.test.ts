@@ -5,12 +5,12 @@ import { deleteSong, duplicateSong } from '@/store/library/songThunks';
 import { togglePlayback } from '@/store/transport/playbackThunks';
 
 import { createEditorRig } from '../support/createStoreRig';
+import { flushPersistence } from '../support/persistenceRig';
 import { measureAmplitude } from '../support/signals';
 import {
   addToneClip,
   createOtherSong,
   listStoredAudioFileIds,
-  flushStorage,
   relaunchInEditor,
   selectClips,
   switchToSong,
@@ -23,7 +23,7 @@ beforeEach(async () => {
   rig = await createEditorRig();
   clip = addToneClip(rig, { frequencyHz: 440 });
   selectClips(rig, clip);
-  await flushStorage(rig);
+  await flushPersistence(rig);
 });
 
 async function measurePlayedAmplitude() {
@@ -35,7 +35,7 @@ async function measurePlayedAmplitude() {
 test('clips that were copied from a deleted song play in another song', async () => {
   rig.dispatch(copySelection());
   rig.dispatch(deleteSong(rig.getSong().id));
-  await flushStorage(rig);
+  await flushPersistence(rig);
   await switchToSong(rig, createOtherSong(rig));
   rig.dispatch(pasteClips());
   expect(await measurePlayedAmplitude()).toBeCloseTo(0.2, 3);
@@ -44,7 +44,7 @@ test('clips that were copied from a deleted song play in another song', async ()
 test('deleting a duplicated song leaves the original whole after a relaunch', async () => {
   const song = rig.getSong();
   const copyId = rig.dispatch(duplicateSong(song.id));
-  await flushStorage(rig);
+  await flushPersistence(rig);
   rig.dispatch(deleteSong(copyId));
   rig = await relaunchInEditor(rig);
   expect(rig.getSong()).toEqual(song);
@@ -53,7 +53,7 @@ test('deleting a duplicated song leaves the original whole after a relaunch', as
 
 test('a deleted clip plays again after an undo', async () => {
   rig.dispatch(deleteSelection());
-  await flushStorage(rig);
+  await flushPersistence(rig);
   rig.dispatch(undoEdit());
   expect(await measurePlayedAmplitude()).toBeCloseTo(0.2, 3);
 });

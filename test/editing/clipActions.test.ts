@@ -1,4 +1,5 @@
 import { MAX_CLIP_COUNT } from '@/song/clipLimits';
+import { addClips } from '@/song/clips';
 import {
   copySelection,
   cutSelection,
@@ -13,19 +14,14 @@ import { selectClipActionAvailability, selectSelectedClips } from '@/store/edito
 import { toggleClipSelection } from '@/store/editor/editorSlice';
 import { loopSelection } from '@/store/editor/songControlThunks';
 import { toggleArm, toggleMute } from '@/store/editor/trackThunks';
-import { undoEdit } from '@/store/history/historyThunks';
+import { commitEdit, undoEdit } from '@/store/history/historyThunks';
 import { updateSettings } from '@/store/settings/settingsSlice';
 import { seekToBeat, togglePlayback } from '@/store/transport/playbackThunks';
 
 import { createEditorRig } from '../support/createStoreRig';
 import { getClipLayout } from '../support/createTestSong';
-import {
-  addToneClip,
-  getEntryKinds,
-  getNoticeMessages,
-  getSelectionLayout,
-  selectClips,
-} from './editingRig';
+import { getNoticeMessages } from '../support/musician';
+import { addToneClip, getEntryKinds, getSelectionLayout, selectClips } from './editingRig';
 
 let rig;
 let clip;
@@ -110,6 +106,22 @@ test('a duplicate past the clip limit is refused', () => {
   rig.dispatch(duplicateSelection(64));
   expect(rig.getSong().clips).toHaveLength(2);
   expect(getNoticeMessages(rig)[0]).toContain(MAX_CLIP_COUNT.toLocaleString('en-US'));
+});
+
+test('a split past the clip limit is refused', () => {
+  const clip = addToneClip(rig);
+  const copies = Array.from(
+    { length: MAX_CLIP_COUNT - rig.getSong().clips.length },
+    (_, index) => ({
+      ...clip,
+      id: `copy-${index}`,
+    }),
+  );
+  rig.dispatch(commitEdit(rig.getSong().id, 'paste', (song) => addClips(song, copies)));
+  selectClips(rig, clip);
+  rig.dispatch(seekToBeat(2));
+  rig.dispatch(splitSelection());
+  expect(rig.getSong().clips.length).toBe(MAX_CLIP_COUNT);
 });
 
 test('Loop Selection loops from the first start to the last end', () => {

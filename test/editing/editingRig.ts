@@ -9,8 +9,9 @@ import { createNewSong } from '@/store/library/songThunks';
 import { enterEditor, leaveEditor } from '@/store/transport/editorSession';
 import { togglePlayback } from '@/store/transport/playbackThunks';
 
-import { addTestClip, createStoreRig } from '../support/createStoreRig';
+import { addTestClip } from '../support/createStoreRig';
 import { getClipLayout } from '../support/createTestSong';
+import { flushPersistence, relaunch } from '../support/persistenceRig';
 import { createTone, sampleSignal } from '../support/signals';
 
 /** Adds a clip of a tone to the open song, as one history entry. */
@@ -32,10 +33,6 @@ export function getEntryKinds(rig, songId = rig.getSong().id) {
   return selectSongHistory(rig.getState(), songId).entries.map((entry) => entry.kind);
 }
 
-export function getNoticeMessages(rig) {
-  return rig.getState().notices.map((notice) => notice.message);
-}
-
 /** Undo changes `updatedAt` like any edit. */
 export function omitUpdatedAt({ updatedAt, ...content }) {
   return content;
@@ -51,20 +48,16 @@ export async function switchToSong(rig, songId) {
   await rig.dispatch(enterEditor(songId));
 }
 
-export function flushStorage(rig) {
-  return rig.dispatch((_dispatch, _getState, { persistence }) => persistence.flush());
-}
-
 /** The ids of the audio files on disk, sorted, once saving and cleanup have finished. */
 export async function listStoredAudioFileIds(rig) {
-  await flushStorage(rig);
+  await flushPersistence(rig);
   return [...new Set(listAudioFileIds(rig.services.documentFiles))].sort();
 }
 
 /** A second launch on the same song, at the same virtual time as a new `createEditorRig`. */
 export async function relaunchInEditor(rig) {
-  await flushStorage(rig);
-  const newRig = await createStoreRig({ documentFiles: rig.services.documentFiles.clone() });
+  await flushPersistence(rig);
+  const newRig = await relaunch(rig);
   await switchToSong(newRig, rig.getSong().id);
   await newRig.advance(1000);
   return newRig;

@@ -19,11 +19,11 @@ import { redoEdit, undoEdit } from '@/store/history/historyThunks';
 import { tapRecord } from '@/store/transport/recordingThunks';
 
 import { createEditorRig } from '../support/createStoreRig';
+import { getNoticeMessages, recordFor } from '../support/musician';
 import {
   addToneClip,
   createOtherSong,
   getEntryKinds,
-  getNoticeMessages,
   omitUpdatedAt,
   selectClips,
   switchToSong,
@@ -42,9 +42,7 @@ function getVolume() {
 }
 
 async function recordLoop(durationMs) {
-  await rig.dispatch(tapRecord());
-  await rig.advance(durationMs);
-  await rig.dispatch(tapRecord());
+  await recordFor(rig, durationMs);
   await rig.advance(1000);
 }
 
@@ -179,6 +177,13 @@ describe('a volume drag', () => {
     dragVolume(0.6, 0.5);
     rig.dispatch(undoEdit());
     expect([getVolume(), selectCanUndo(rig.getState())]).toEqual([1, false]);
+  });
+
+  test('keeps the entry of a recording that finishes in its middle', async () => {
+    rig.dispatch(previewTrackVolume(trackId, 0.7));
+    await recordLoop(2000);
+    dragVolume(0.6, 0.5);
+    expect(getEntryKinds(rig)).toEqual(['trackMix', 'record', 'trackMix']);
   });
 
   test('stops at the maximum volume', () => {

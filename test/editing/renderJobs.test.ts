@@ -1,6 +1,6 @@
 import { moveSelection, reverseSelection } from '@/store/editor/clipThunks';
 import { bounceSelection, copySelectionToSong, mergeTracks } from '@/store/editor/renderThunks';
-import { commitTrackVolume } from '@/store/editor/trackThunks';
+import { commitTrackVolume, toggleArm } from '@/store/editor/trackThunks';
 import { undoEdit } from '@/store/history/historyThunks';
 import { cancelJob } from '@/store/jobs/jobThunks';
 import { selectSongById } from '@/store/library/librarySelectors';
@@ -9,12 +9,12 @@ import { togglePlayback } from '@/store/transport/playbackThunks';
 
 import { createEditorRig } from '../support/createStoreRig';
 import { getClipLayout } from '../support/createTestSong';
+import { getNoticeMessages, recordFor } from '../support/musician';
 import { measureFrequency } from '../support/signals';
 import {
   addToneClip,
   createOtherSong,
   getEntryKinds,
-  getNoticeMessages,
   getSelectionLayout,
   listStoredAudioFileIds,
   omitUpdatedAt,
@@ -92,6 +92,17 @@ describe.each([
     expect(rig.getSong().clips).toContain(otherClip);
   });
 
+  test('keeps a recording that finishes meanwhile, with its audio', async () => {
+    await recordFor(rig, 1000);
+    const outcome = rig.dispatch(createThunk());
+    rig.engine.finishCaptureNow();
+    await outcome;
+    expect(getEntryKinds(rig).slice(-2)).toEqual(['record', kind]);
+    expect(await listStoredAudioFileIds(rig)).toEqual(
+      [...sourceFileIds, ...Object.keys(rig.getSong().audioFiles)].sort(),
+    );
+  });
+
   test('leaves no file when the song was deleted meanwhile', async () => {
     const outcome = rig.dispatch(createThunk());
     rig.dispatch(deleteSong(rig.getSong().id));
@@ -117,6 +128,15 @@ test.each([
   const outcome = rig.dispatch(mergeIntoSecondClipTrack());
   rig.dispatch(createEdit());
   expect(await outcome).toBe('failed');
+});
+
+test('a merge fails and keeps a recording that finishes on its target meanwhile', async () => {
+  rig.dispatch(toggleArm(clips[1].trackId));
+  await recordFor(rig, 1000);
+  const outcome = rig.dispatch(mergeIntoSecondClipTrack());
+  rig.engine.finishCaptureNow();
+  expect(await outcome).toBe('failed');
+  expect(rig.getSong().clips).toHaveLength(3);
 });
 
 describe('Copy to song', () => {
@@ -158,6 +178,14 @@ describe('Copy to song', () => {
 
   test('Fit to tempo writes no file for the same tempo', async () => {
     await copyToNewSong(120, true);
+    expect(await listStoredAudioFileIds(rig)).toEqual(sourceFileIds);
+  });
+
+  test('Fit to tempo leaves no file when the target is deleted meanwhile', async () => {
+    const targetSongId = createOtherSong(rig, 60);
+    const outcome = rig.dispatch(copySelectionToSong(targetSongId, { fitToTempo: true }));
+    rig.dispatch(deleteSong(targetSongId));
+    expect(await outcome).toBe('failed');
     expect(await listStoredAudioFileIds(rig)).toEqual(sourceFileIds);
   });
 

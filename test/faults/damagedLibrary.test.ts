@@ -6,12 +6,8 @@ import { togglePlayback } from '@/store/transport/playbackThunks';
 
 import { createFakeServices } from '../../dev/fake/createFakeServices';
 import { addTestClip, createEditorRig, createStoreRig } from '../support/createStoreRig';
-import {
-  flushPersistence,
-  listNoticeMessages,
-  listSongs,
-  relaunch,
-} from '../support/persistenceRig';
+import { getNoticeMessages } from '../support/musician';
+import { flushPersistence, listSongs, relaunch } from '../support/persistenceRig';
 import { measureAmplitude } from '../support/signals';
 import {
   addStoredClip,
@@ -53,7 +49,7 @@ describe('a truncated song document', () => {
   it('falls back to its previous generation and says so', async () => {
     const rig = await createStoreRig({ documentFiles });
     expect(listSongs(rig)).toEqual([previousSong, otherSong]);
-    expect(listNoticeMessages(rig)).toEqual([expect.stringContaining('last change to “Idea”')]);
+    expect(getNoticeMessages(rig)).toEqual([expect.stringContaining('last change to “Idea”')]);
   });
 
   it('loses no file, also at a second launch', async () => {
@@ -69,7 +65,7 @@ describe('a truncated song document', () => {
 
     const relaunchedRig = await relaunch(rig);
     expect(relaunchedRig.getState().library.songs[previousSong.id].name).toBe('Edited');
-    expect(listNoticeMessages(relaunchedRig)).toEqual([]);
+    expect(getNoticeMessages(relaunchedRig)).toEqual([]);
   });
 });
 
@@ -99,6 +95,16 @@ describe.each([
     await flushPersistence(rig);
 
     expect(snapshotFiles(documentFiles)).toEqual(expectedFiles);
+  });
+
+  it('leaves the audio that another song shares when it is deleted', async () => {
+    new SongRepository(documentFiles).save({ ...previousSong, id: 'copy' });
+    const rig = await createStoreRig({ documentFiles });
+    rig.dispatch(deleteSong(previousSong.id));
+    await flushPersistence(rig);
+
+    const expectedIds = [previousSong, otherSong].flatMap((song) => Object.keys(song.audioFiles));
+    expect(listPaths(documentFiles, 'audio/')).toEqual(expectedIds.map(getAudioPath));
   });
 
   it('can be deleted by the user, with its audio', async () => {

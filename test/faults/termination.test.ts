@@ -4,7 +4,8 @@ import { getStoredByteCount } from '@/audio/wav/storedWav';
 import { deleteSelection, selectAllClips } from '@/store/editor/clipThunks';
 
 import { createStoreRig, flushPromises } from '../support/createStoreRig';
-import { flushPersistence, listNoticeMessages, listSongs } from '../support/persistenceRig';
+import { getNoticeMessages } from '../support/musician';
+import { flushPersistence, listSongs } from '../support/persistenceRig';
 import { measurePeak } from '../support/signals';
 import { listPaths } from '../support/storedSongs';
 import { CrashRecordingFileStore } from './CrashRecordingFileStore';
@@ -51,7 +52,7 @@ describe.each(Object.keys(ATOMIC_OPERATIONS))('termination during %s', (operatio
       const library = readLibrary(launchedRig);
       const isBefore = isDeepStrictEqual(library, libraryBefore);
       if (!isBefore) expect(library).toEqual(libraryAfter);
-      expect(listNoticeMessages(launchedRig)).toEqual([]);
+      expect(getNoticeMessages(launchedRig)).toEqual([]);
       outcomes.push(isBefore ? 'before' : 'after');
     });
     expect(outcomes.join()).toMatch(/^(before,)+(after,)*after$/);

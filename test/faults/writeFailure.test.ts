@@ -3,7 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { updateSettings } from '@/store/settings/settingsSlice';
 
 import { flushPromises } from '../support/createStoreRig';
-import { flushPersistence, listNoticeMessages, relaunch } from '../support/persistenceRig';
+import { getNoticeMessages } from '../support/musician';
+import { flushPersistence, relaunch } from '../support/persistenceRig';
 import { allowMutations, failMutations } from '../support/storedSongs';
 import { ATOMIC_OPERATIONS, createFaultRig, recordTone } from './operations';
 import { listLeftoverPaths, readLibrary } from './readLibrary';
@@ -68,7 +69,7 @@ describe.each([
         const storedLibrary = readLibrary(await relaunch(rig));
         const isStored = !isDeepStrictEqual(storedLibrary, libraryBefore);
         if (isStored) expect(storedLibrary).toEqual(readLibrary(rig));
-        else expect(listNoticeMessages(rig)).toContainEqual(expect.stringMatching(FAILURE_NOTICE));
+        else expect(getNoticeMessages(rig)).toContainEqual(expect.stringMatching(FAILURE_NOTICE));
       }));
 
     it('is followed by a save that includes the unsaved change', () =>
@@ -105,7 +106,7 @@ describe.each([
         expect(clips.slice(0, earlierClips.length)).toEqual(earlierClips);
         if (hasWrittenSamples) expect(newClips).toHaveLength(1);
         if (newClips[0]?.durationSec !== durationSec) {
-          expect(listNoticeMessages(rig)).toContainEqual(expect.stringMatching(FAILURE_NOTICE));
+          expect(getNoticeMessages(rig)).toContainEqual(expect.stringMatching(FAILURE_NOTICE));
         }
         expect(listLeftoverPaths(relaunchedRig)).toEqual([]);
       });

@@ -4,11 +4,11 @@ import { planTrack } from '@/audio/render/planTrack';
 import { renderMix } from '@/audio/render/renderMix';
 import { renderTrackBlock } from '@/audio/render/renderTrackBlock';
 import { AudioFileReader } from '@/audio/wav/AudioFileReader';
-import { createAudioFile, getFileFrameCount, StoredWavWriter } from '@/audio/wav/storedWav';
-import { createSong } from '@/song/createSong';
+import { getFileFrameCount } from '@/audio/wav/storedWav';
 
 import { createFakeCodec } from '../../dev/fake/createFakeCodec';
 import { MemoryFileStore } from '../../dev/fake/MemoryFileStore';
+import { createEmptySong, createTestClip, writeAudioFile } from './storedSongs';
 
 /** The channels of a 16-bit stereo file with a 44-byte header, as floats. */
 export function decodeMixWav(bytes) {
@@ -29,8 +29,7 @@ export function createRenderRig(songValues = {}) {
   const documentFiles = new MemoryFileStore();
   const cacheFiles = new MemoryFileStore();
   const context = { documentFiles, cacheFiles, codec: createFakeCodec(cacheFiles), createId };
-  const values = { name: 'Idea', tempoBpm: 120, timeSignature: '4/4', ...songValues };
-  const song = createSong(values, createId, '2027-01-01T00:00:00.000Z');
+  const song = createEmptySong(context, { name: 'Idea', ...songValues });
 
   function withReader(read) {
     const reader = new AudioFileReader(documentFiles);
@@ -51,25 +50,9 @@ export function createRenderRig(songValues = {}) {
     song,
     withReader,
     mixToBytes,
-    addFile(channels, { cyclic = false } = {}) {
-      const file = createAudioFile(createId(), channels.length, channels[0].length, cyclic);
-      const writer = new StoredWavWriter(documentFiles, file.path, file.channels);
-      writer.writeFrames(0, channels);
-      writer.finish(channels[0].length);
-      return file;
-    },
-    addClip(file, { trackIndex = 0, ...fields } = {}) {
-      const clip = {
-        id: createId(),
-        trackId: song.tracks[trackIndex].id,
-        audioFileId: file.id,
-        startBeat: 0,
-        offsetSec: 0,
-        durationSec: file.lengthSec,
-        reversed: false,
-        gain: 1,
-        ...fields,
-      };
+    addFile: (channels, options) => writeAudioFile(context, channels, options),
+    addClip(file, clipFields) {
+      const clip = createTestClip(context, song, file, clipFields);
       song.clips.push(clip);
       song.audioFiles[file.id] = file;
       return clip;

@@ -1,6 +1,3 @@
-import { createAudioFile, StoredWavWriter } from '@/audio/wav/storedWav';
-import { addClips } from '@/song/clips';
-import { SAMPLE_RATE } from '@/song/timing';
 import { createAppStore } from '@/store/createAppStore';
 import { selectOpenSong } from '@/store/editor/editorSelectors';
 import { commitEdit } from '@/store/history/historyThunks';
@@ -10,34 +7,19 @@ import { updateSettings } from '@/store/settings/settingsSlice';
 import { enterEditor } from '@/store/transport/editorSession';
 
 import { createFakeServices } from '../../dev/fake/createFakeServices';
+import { addStoredClip } from './storedSongs';
 
 /** Lets pending promise continuations run. Works with real and fake timers. */
 export async function flushPromises() {
   for (let iteration = 0; iteration < 50; iteration++) await Promise.resolve();
 }
 
-/** A thunk that writes `channels` as an audio file and adds a clip of it to the open song. */
-export function addTestClip({ channels, trackIndex = 0, cyclic = false, ...clipFields }) {
+/** A thunk that writes `fields.channels` as an audio file and adds a clip of it to the open song. */
+export function addTestClip(fields) {
   return (dispatch, getState, { services }) => {
-    const song = selectOpenSong(getState());
-    const frameCount = channels[0].length;
-    const file = createAudioFile(services.createId(), channels.length, frameCount, cyclic);
-    const writer = new StoredWavWriter(services.documentFiles, file.path, file.channels);
-    writer.writeFrames(0, channels);
-    writer.finish(frameCount);
-    const clip = {
-      id: services.createId(),
-      trackId: song.tracks[trackIndex].id,
-      audioFileId: file.id,
-      startBeat: 0,
-      offsetSec: 0,
-      durationSec: frameCount / SAMPLE_RATE,
-      reversed: false,
-      gain: 1,
-      ...clipFields,
-    };
-    dispatch(commitEdit(song.id, 'import', (current) => addClips(current, [clip], [file])));
-    return clip;
+    const songId = selectOpenSong(getState()).id;
+    dispatch(commitEdit(songId, 'import', (song) => addStoredClip(services, song, fields)));
+    return selectOpenSong(getState()).clips.at(-1);
   };
 }
 

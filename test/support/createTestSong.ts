@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 
 import { createAudioFile } from '@/audio/wav/storedWav';
 import { addClips } from '@/song/clips';
-import { createSong } from '@/song/createSong';
 import {
   convertBeatsToFrames,
   convertBeatsToSeconds,
@@ -11,27 +10,27 @@ import {
   getClipEndBeat,
 } from '@/song/timing';
 
+import { createEmptySong, createTestClip } from './storedSongs';
+
 export const createId = () => randomUUID();
 
 /** Each element of `clipSpecs` describes, in beats, one clip with a file of its own. */
 export function createTestSong(clipSpecs = [], { tempoBpm = 120, timeSignature = '4/4' } = {}) {
-  const values = { name: 'Test song', tempoBpm, timeSignature };
-  let song = createSong(values, createId, '2026-01-01T00:00:00.000Z');
+  let song = createEmptySong({ createId }, { name: 'Test song', tempoBpm, timeSignature });
   for (const spec of clipSpecs) {
-    const { trackIndex = 0, startBeat = 0, beatCount = 4, offsetBeats = 0, ...rest } = spec;
-    const { fileBeatCount = offsetBeats + beatCount, reversed = false, gain = 1 } = rest;
+    const {
+      beatCount = 4,
+      offsetBeats = 0,
+      fileBeatCount = offsetBeats + beatCount,
+      ...clipFields
+    } = spec;
     const frameCount = convertBeatsToFrames(fileBeatCount, tempoBpm);
     const file = createAudioFile(createId(), 1, frameCount, false);
-    const clip = {
-      id: createId(),
-      trackId: song.tracks[trackIndex].id,
-      audioFileId: file.id,
-      startBeat,
+    const clip = createTestClip({ createId }, song, file, {
+      ...clipFields,
       offsetSec: convertBeatsToSeconds(offsetBeats, tempoBpm),
       durationSec: convertBeatsToSeconds(beatCount, tempoBpm),
-      reversed,
-      gain,
-    };
+    });
     song = addClips(song, [clip], [file]);
   }
   return song;

@@ -34,7 +34,3 @@ export async function createStoredSongRig(emptyDocumentFiles?) {
 export function listSongs(rig) {
   return Object.values(rig.getState().library.songs);
 }
-
-export function listNoticeMessages(rig) {
-  return rig.getState().notices.map(({ message }) => message);
-}

@@ -1,5 +1,5 @@
 import { createAudioFile, StoredWavWriter } from '@/audio/wav/storedWav';
-import { addClips } from '@/song/clips';
+import { addClips, createClip } from '@/song/clips';
 import { createSong } from '@/song/createSong';
 
 import { createTone, sampleSignal } from './signals';
@@ -14,25 +14,25 @@ export function createToneSamples(frequencyHz, durationSec = 0.1) {
   return sampleSignal(createTone(frequencyHz, 0.25), durationSec);
 }
 
-/** Writes `channels` as an audio file and returns `song` with a clip of it. */
-export function addStoredClip(services, song, { channels, trackIndex = 0, ...clipFields }) {
+export function writeAudioFile({ documentFiles, createId }, channels, { cyclic = false } = {}) {
   const frameCount = channels[0].length;
-  const file = createAudioFile(services.createId(), channels.length, frameCount, false);
-  const writer = new StoredWavWriter(services.documentFiles, file.path, file.channels);
+  const file = createAudioFile(createId(), channels.length, frameCount, cyclic);
+  const writer = new StoredWavWriter(documentFiles, file.path, file.channels);
   writer.writeFrames(0, channels);
   writer.finish(frameCount);
-  const clip = {
-    id: services.createId(),
-    trackId: song.tracks[trackIndex].id,
-    audioFileId: file.id,
-    startBeat: 0,
-    offsetSec: 0,
-    durationSec: file.lengthSec,
-    reversed: false,
-    gain: 1,
-    ...clipFields,
-  };
-  return addClips(song, [clip], [file]);
+  return file;
+}
+
+/** By default the clip plays all of `file` from beat 0 of the first track. */
+export function createTestClip({ createId }, song, file, { trackIndex = 0, ...clipFields } = {}) {
+  const trackId = song.tracks[trackIndex].id;
+  return { ...createClip(file, { id: createId(), trackId, startBeat: 0 }), ...clipFields };
+}
+
+/** Writes `channels` as an audio file and returns `song` with a clip of it. */
+export function addStoredClip(services, song, { channels, cyclic, ...clipFields }) {
+  const file = writeAudioFile(services, channels, { cyclic });
+  return addClips(song, [createTestClip(services, song, file, clipFields)], [file]);
 }
 
 /** A mono clip on track 1, and a reversed and trimmed stereo clip on track 2. */

@@ -100,6 +100,13 @@ test.each([
   expect(await importWav({ samples: SAMPLES, ...fixture })).toEqual([SAMPLES]);
 });
 
+test('a file with an ID3 tag before its RIFF header is read exactly', async () => {
+  const tagHeader = Buffer.from([...Buffer.from('ID3'), 3, 0, 0, 0, 0, 2, 1]);
+  const tagContent = Buffer.alloc(2 * 128 + 1);
+  const bytes = Buffer.concat([tagHeader, tagContent, createWavFixture({ samples: SAMPLES })]);
+  expect(await createImportRig(bytes).runImport()).toEqual([Float32Array.from(SAMPLES)]);
+});
+
 test('NaN and infinite samples become silence, and huge ones are limited', async () => {
   const samples = [0.5, NaN, Infinity, -Infinity, 2, -1e30];
   const block = await importWav({ samples, isFloat: true, bitsPerSample: 32 });

@@ -11,6 +11,7 @@ import {
 import { createUnreadableFileError } from './importErrors';
 
 const RIFF_IDS = ['RIFF', 'RIFX', 'RF64', 'BW64'];
+const ID3_HEADER_BYTE_COUNT = 10;
 const RIFF_HEADER_BYTE_COUNT = 12;
 const CHUNK_HEADER_BYTE_COUNT = 8;
 const FORMAT_TAG_EXTENSIBLE = 0xfffe;
@@ -21,7 +22,6 @@ const MAX_CHUNK_COUNT = 256;
 
 interface WavFormat extends WavEncoding {
   sampleRate: number;
-
   validBitCount: number;
   channelMask: number;
   isLittleEndian: boolean;
@@ -49,6 +49,14 @@ function readView(handle: FileHandle, byteOffset: number, byteCount: number): Da
   return new DataView(bytes.buffer, 0, bytes.length);
 }
 
+/** Some tag editors put an ID3v2 tag before the RIFF header, as in an MP3 file. */
+function findRiffOffset(handle: FileHandle): number {
+  if (!readId(handle, 0).startsWith('ID3')) return 0;
+  // The tag's size has 7 bits in each of 4 bytes.
+  const tagByteCount = handle.read(6, 4).reduce((size, byte) => size * 128 + byte, 0);
+  return ID3_HEADER_BYTE_COUNT + tagByteCount;
+}
+
 /** Returns null at the end of the file. */
 function readChunk(handle: FileHandle, byteOffset: number, isLittleEndian: boolean): Chunk | null {
   if (byteOffset + CHUNK_HEADER_BYTE_COUNT > handle.getByteCount()) return null;
@@ -60,9 +68,13 @@ function readChunk(handle: FileHandle, byteOffset: number, isLittleEndian: boole
 }
 
 /** The first chunk of each id, up to the point where both `fmt ` and `data` are known. */
-function findChunks(handle: FileHandle, isLittleEndian: boolean): Map<string, Chunk> {
+function findChunks(
+  handle: FileHandle,
+  riffOffset: number,
+  isLittleEndian: boolean,
+): Map<string, Chunk> {
   const chunksById = new Map<string, Chunk>();
-  let byteOffset = RIFF_HEADER_BYTE_COUNT;
+  let byteOffset = riffOffset + RIFF_HEADER_BYTE_COUNT;
   for (let index = 0; index < MAX_CHUNK_COUNT; index++) {
     const chunk = readChunk(handle, byteOffset, isLittleEndian);
     if (!chunk) break;
@@ -133,10 +145,11 @@ function getDataByteCount(
 
 /** Returns null unless the file is a WAV file with integer or float samples. */
 export function parseWav(handle: FileHandle): WavLayout | null {
-  const riffId = readId(handle, 0);
-  if (!RIFF_IDS.includes(riffId) || readId(handle, 8) !== 'WAVE') return null;
+  const riffOffset = findRiffOffset(handle);
+  const riffId = readId(handle, riffOffset);
+  if (!RIFF_IDS.includes(riffId) || readId(handle, riffOffset + 8) !== 'WAVE') return null;
   const isLittleEndian = riffId !== 'RIFX';
-  const chunksById = findChunks(handle, isLittleEndian);
+  const chunksById = findChunks(handle, riffOffset, isLittleEndian);
   const formatChunk = chunksById.get('fmt ');
   const dataChunk = chunksById.get('data');
   if (!formatChunk || !dataChunk) {

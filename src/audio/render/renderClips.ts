@@ -1,5 +1,6 @@
 import type { JobOptions } from '@/jobs/runJob';
-import type { AudioFile, Clip, Song } from '@/song/model';
+import type { JoinedAudio } from '@/song/joinClips';
+import type { Clip, Song } from '@/song/model';
 import { convertBeatRangeToFrames, convertBeatsToSeconds, getClipsBeatRange } from '@/song/timing';
 
 import { runReadingJob } from '../wav/runReadingJob';
@@ -7,13 +8,6 @@ import { createPlanSource } from './createPlanSource';
 import { planTrack } from './planTrack';
 import type { RenderContext } from './RenderContext';
 import { storeAudio } from './storeAudio';
-
-/** The file, and the position of the clip that replaces the rendered ones. */
-interface RenderedClips {
-  audioFile: AudioFile;
-  startBeat: number;
-  durationSec: number;
-}
 
 /**
  * Sums `clips`, which must not be empty, into one file at the natural rate, for bounce and merge.
@@ -25,7 +19,7 @@ export function renderClips(
   clips: readonly Clip[],
   { applyTrackVolume }: { applyTrackVolume: boolean },
   options: JobOptions,
-): Promise<RenderedClips> {
+): Promise<JoinedAudio> {
   return runReadingJob(context.documentFiles, options, async (job, reader) => {
     const { startBeat, endBeat } = getClipsBeatRange(clips, song.baseTempoBpm);
     const range = convertBeatRangeToFrames({ startBeat, endBeat }, song.baseTempoBpm);

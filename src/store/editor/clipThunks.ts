@@ -72,10 +72,12 @@ export function reverseSelection(): AppThunk {
 export function splitSelection(): AppThunk {
   return runOnSelection((song, clips) => (dispatch, _getState, { services }) => {
     const beat = dispatch(getEditBeat(song));
-    if (!clips.some((clip) => canSplitClip(song, clip, beat))) {
+    const splitCount = clips.filter((clip) => canSplitClip(song, clip, beat)).length;
+    if (splitCount === 0) {
       dispatch(showNotice({ message: 'Move the playhead inside a selected clip to split it.' }));
       return;
     }
+    if (!dispatch(checkClipCapacity(song, splitCount))) return;
     const edit = (): Song => splitClips(song, clips, beat, services.createId);
     dispatch(commitNewClips(song.id, 'split', edit));
   });

@@ -1,8 +1,8 @@
 import { createStoreRig } from '../../../test/support/createStoreRig';
+import { getNoticeMessages } from '../../../test/support/musician';
 import {
   createStoredSongRig,
   flushPersistence,
-  listNoticeMessages,
   listSongs,
   relaunch,
 } from '../../../test/support/persistenceRig';
@@ -43,14 +43,14 @@ describe('exportBackup', () => {
   it('tells the user if audio is missing', async () => {
     rig.services.documentFiles.delete(Object.values(rig.getSong().audioFiles)[0].path);
     await rig.dispatch(exportBackup(songId));
-    expect(listNoticeMessages(rig)).toEqual([expect.stringContaining('audio is missing')]);
+    expect(getNoticeMessages(rig)).toEqual([expect.stringContaining('audio is missing')]);
   });
 
   it('shows "Backup failed" and leaves no file after a write error', async () => {
     rig.system.setRenderError(true);
     await rig.dispatch(exportBackup(songId));
 
-    expect(listNoticeMessages(rig)).toEqual(['Backup failed']);
+    expect(getNoticeMessages(rig)).toEqual(['Backup failed']);
     expect([...listPaths(rig.services.cacheFiles), ...rig.system.sharedFiles]).toEqual([]);
   });
 });
@@ -92,13 +92,13 @@ describe('importBackup', () => {
 
     expect(await rig.dispatch(importBackup())).toBeNull();
     expect(listSongs(rig)).toHaveLength(1);
-    expect(listNoticeMessages(rig)).toEqual([
+    expect(getNoticeMessages(rig)).toEqual([
       'Restore failed. This file isn’t a Riffspool backup, or it’s incomplete.',
     ]);
   });
 
   it('shows nothing when the picker is cancelled', async () => {
     expect(await rig.dispatch(importBackup())).toBeNull();
-    expect(listNoticeMessages(rig)).toEqual([]);
+    expect(getNoticeMessages(rig)).toEqual([]);
   });
 });

@@ -2,7 +2,8 @@ import { SAMPLE_RATE } from '@/song/timing';
 
 import { addTestClip, createEditorRig } from '../../../test/support/createStoreRig';
 import { createWavFixture } from '../../../test/support/createWavFixture';
-import { flushPersistence, listNoticeMessages } from '../../../test/support/persistenceRig';
+import { getNoticeMessages } from '../../../test/support/musician';
+import { flushPersistence } from '../../../test/support/persistenceRig';
 import { measureFrequency } from '../../../test/support/signals';
 import { createToneSamples, listPaths } from '../../../test/support/storedSongs';
 import { setTempo } from '../editor/songControlThunks';
@@ -67,6 +68,13 @@ describe('importAudioFromPicker', () => {
     expect(measureFrequency(samples)).toBeCloseTo(440, 1);
   });
 
+  it('uses the tempo that the song has when the picker returns', async () => {
+    const outcome = rig.dispatch(importAudioFromPicker());
+    rig.dispatch(setTempo(60));
+    await outcome;
+    expect(rig.getSong().clips).toMatchObject([{ durationSec: 0.25 }]);
+  });
+
   it('is one history entry', async () => {
     await rig.dispatch(importAudioFromPicker());
     expect(rig.getState().history[rig.getSong().id].entries).toMatchObject([{ kind: 'import' }]);
@@ -87,28 +95,30 @@ describe('importAudioFromPicker', () => {
   it('shows nothing when the picker is cancelled', async () => {
     rig.system.pickerFile = null;
     expect(await rig.dispatch(importAudioFromPicker())).toBe('cancelled');
-    expect(listNoticeMessages(rig)).toEqual([]);
+    expect(getNoticeMessages(rig)).toEqual([]);
   });
 
   it('tells the user if the picker fails', async () => {
     rig.services.pickFile = () => Promise.reject(new Error('The download failed'));
     await rig.dispatch(importAudioFromPicker());
-    expect(listNoticeMessages(rig)).toEqual(['Couldn’t open that file. Try again.']);
+    expect(getNoticeMessages(rig)).toEqual(['Couldn’t open that file. Try again.']);
   });
 
   it('names the cause for a file that is not audio, and leaves no file', async () => {
     rig.system.pickerFile = { name: 'notes.txt', bytes: new Uint8Array(100) };
 
     expect(await rig.dispatch(importAudioFromPicker())).toBe('failed');
-    expect(listNoticeMessages(rig)).toEqual([expect.stringMatching(/^Import failed\. \w+/)]);
+    expect(getNoticeMessages(rig)).toEqual([expect.stringMatching(/^Import failed\. \w+/)]);
     expect(listPaths(rig.services.cacheFiles)).toEqual([]);
     expect(listPaths(rig.services.documentFiles, 'audio/')).toEqual([]);
   });
 
-  it('leaves no audio if the song is deleted meanwhile', async () => {
-    const outcome = rig.dispatch(importAudioFromPicker());
-    rig.dispatch(deleteSong(rig.getSong().id));
-    await outcome;
+  it('leaves no audio if the song is deleted while the file is written', async () => {
+    const songId = rig.getSong().id;
+    rig.services.documentFiles.onMutation = jest.fn().mockImplementationOnce(() => {
+      rig.dispatch(deleteSong(songId));
+    });
+    await rig.dispatch(importAudioFromPicker());
 
     await flushPersistence(rig);
     expect(listPaths(rig.services.documentFiles, 'audio/')).toEqual([]);
@@ -126,12 +136,12 @@ describe('pasteFromOtherApp', () => {
 
   it('shows "Clipboard has no audio"', async () => {
     await rig.dispatch(pasteFromOtherApp());
-    expect(listNoticeMessages(rig)).toEqual(['Clipboard has no audio']);
+    expect(getNoticeMessages(rig)).toEqual(['Clipboard has no audio']);
   });
 
   it('tells the user if the pasteboard cannot be read', async () => {
     rig.device.pasteboard.readAudio = () => Promise.reject(new Error('Access was denied'));
     await rig.dispatch(pasteFromOtherApp());
-    expect(listNoticeMessages(rig)).toEqual(['Couldn’t read the clipboard']);
+    expect(getNoticeMessages(rig)).toEqual(['Couldn’t read the clipboard']);
   });
 });

@@ -1,7 +1,7 @@
 import { importAudio } from '@/audio/import/importAudio';
 import type { JobOptions } from '@/jobs/runJob';
-import { addClips } from '@/song/clips';
-import type { AudioFile, Clip, Song } from '@/song/model';
+import { addClips, createClip } from '@/song/clips';
+import type { Song } from '@/song/model';
 import { getPlaybackRate } from '@/song/timing';
 import { findRecordingTrack } from '@/song/tracks';
 
@@ -9,12 +9,13 @@ import { commitNewClips } from '../editor/addClipThunks';
 import { getEditBeat } from '../editor/clipThunks';
 import { selectOpenSong } from '../editor/editorSelectors';
 import { type JobOutcome, runStoreJob } from '../jobs/jobThunks';
+import { selectSongById } from '../library/librarySelectors';
 import { showNotice } from '../notices/noticeSlice';
 import type { AppThunk } from '../types';
 import { discardCachePath, pickCacheFile } from './systemFiles';
 
 interface ImportTarget {
-  song: Song;
+  songId: string;
   startBeat: number;
 }
 
@@ -51,18 +52,21 @@ export function pasteFromOtherApp(): AppThunk<Promise<JobOutcome>> {
 function getImportTarget(): AppThunk<ImportTarget | null> {
   return (dispatch, getState) => {
     const song = selectOpenSong(getState());
-    return song && { song, startBeat: dispatch(getEditBeat(song)) };
+    return song && { songId: song.id, startBeat: dispatch(getEditBeat(song)) };
   };
 }
 
 /** Adds the audio as one selected clip, and deletes the file at `cachePath`. */
 function importCacheFile(
   cachePath: string,
-  { song, startBeat }: ImportTarget,
+  { songId, startBeat }: ImportTarget,
   failureMessage: string,
 ): AppThunk<Promise<JobOutcome>> {
   return async (dispatch, getState, { services, engine, persistence }) => {
     const addAudio = async (options: JobOptions): Promise<void> => {
+      // A foot pedal can change the song while the user picks a file.
+      const song = selectSongById(getState(), songId);
+      if (!song) return;
       const rate = getPlaybackRate(song);
       const file = await importAudio(engine.renderContext, cachePath, rate, options);
       // Takes effect only if the song was deleted meanwhile.
@@ -70,31 +74,13 @@ function importCacheFile(
       const busyTrackIds = getState().transport.status.recordings.map(({ trackId }) => trackId);
       const edit = (currentSong: Song): Song => {
         const track = findRecordingTrack(currentSong, busyTrackIds) ?? currentSong.tracks[0];
-        const clip = createWholeFileClip(services.createId(), track.id, file, startBeat);
+        const clip = createClip(file, { id: services.createId(), trackId: track.id, startBeat });
         return addClips(currentSong, [clip], [file]);
       };
-      dispatch(commitNewClips(song.id, 'import', edit));
+      dispatch(commitNewClips(songId, 'import', edit));
     };
     const outcome = await dispatch(runStoreJob('import', addAudio, failureMessage));
     dispatch(discardCachePath(cachePath));
     return outcome;
-  };
-}
-
-function createWholeFileClip(
-  id: string,
-  trackId: string,
-  file: AudioFile,
-  startBeat: number,
-): Clip {
-  return {
-    id,
-    trackId,
-    audioFileId: file.id,
-    startBeat,
-    offsetSec: 0,
-    durationSec: file.lengthSec,
-    reversed: false,
-    gain: 1,
   };
 }

@@ -4,7 +4,8 @@ import { SAMPLE_RATE } from '@/song/timing';
 
 import { decodeMixWav } from '../../../test/support/createRenderRig';
 import { addTestClip, createEditorRig, flushPromises } from '../../../test/support/createStoreRig';
-import { createStoredSongRig, listNoticeMessages } from '../../../test/support/persistenceRig';
+import { getNoticeMessages } from '../../../test/support/musician';
+import { createStoredSongRig } from '../../../test/support/persistenceRig';
 import {
   createTone,
   findOnsetFrames,
@@ -114,20 +115,20 @@ describe('mixDown', () => {
     await rig.dispatch(mixDown(SHARE_SONG));
 
     expect(listPaths(rig.services.cacheFiles)).toHaveLength(1);
-    expect(listNoticeMessages(rig)).toEqual([expect.stringContaining('Sharing isn’t available')]);
+    expect(getNoticeMessages(rig)).toEqual([expect.stringContaining('Sharing isn’t available')]);
   });
 
   it('tells the user if the share sheet does not open', async () => {
     rig.services.shareFile = () => Promise.reject(new Error('Another share request is pending'));
     await rig.dispatch(mixDown(SHARE_SONG));
-    expect(listNoticeMessages(rig)).toEqual(['Couldn’t open the share sheet. Try again.']);
+    expect(getNoticeMessages(rig)).toEqual(['Couldn’t open the share sheet. Try again.']);
   });
 
   it('shows "Mixdown failed" and leaves no file after a render error', async () => {
     rig.system.setRenderError(true);
 
     expect(await rig.dispatch(mixDown(SHARE_SONG))).toBe('failed');
-    expect(listNoticeMessages(rig)).toEqual(['Mixdown failed']);
+    expect(getNoticeMessages(rig)).toEqual(['Mixdown failed']);
     expect(listPaths(rig.services.cacheFiles)).toEqual([]);
   });
 
@@ -136,13 +137,13 @@ describe('mixDown', () => {
     rig.dispatch(cancelJob());
 
     expect(await outcome).toBe('cancelled');
-    expect([...rig.system.sharedFiles, ...listNoticeMessages(rig)]).toEqual([]);
+    expect([...rig.system.sharedFiles, ...getNoticeMessages(rig)]).toEqual([]);
   });
 
   it('refuses an empty song', async () => {
     rig = await createEditorRig();
     await rig.dispatch(mixDown(SHARE_SONG));
-    expect(listNoticeMessages(rig)).toEqual(['Mixdown failed. There is nothing to mix down.']);
+    expect(getNoticeMessages(rig)).toEqual(['Mixdown failed. There is nothing to mix down.']);
   });
 
   it('equals what playback produced, within 16-bit rounding', async () => {

@@ -1,10 +1,10 @@
 import { SongRepository } from '@/storage/SongRepository';
 
 import { flushPromises } from '../../../test/support/createStoreRig';
+import { getNoticeMessages } from '../../../test/support/musician';
 import {
   createStoredSongRig,
   flushPersistence,
-  listNoticeMessages,
   listSongs,
   relaunch,
 } from '../../../test/support/persistenceRig';
@@ -117,7 +117,7 @@ describe('a failed save', () => {
     rig.dispatch(renameSong(songId, 'Still unsaved'));
     await flushPersistence(rig);
 
-    expect(listNoticeMessages(rig)).toEqual([expect.stringContaining('Couldn’t save')]);
+    expect(getNoticeMessages(rig)).toEqual([expect.stringContaining('Couldn’t save')]);
     expect(rig.getState().notices).toBe(noticesBefore);
   });
 
