@@ -22,11 +22,19 @@ interface ActionMenuProps {
   isOpen: boolean;
   title: string;
   items: ActionMenuItem[];
+  /** Shown under the items. */
+  footnote?: string;
   /** Also called before the `onPress` of a chosen item. */
   onClose: () => void;
 }
 
-export function ActionMenu({ isOpen, title, items, onClose }: ActionMenuProps): ReactElement {
+export function ActionMenu({
+  isOpen,
+  title,
+  items,
+  footnote,
+  onClose,
+}: ActionMenuProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -59,6 +67,11 @@ export function ActionMenu({ isOpen, title, items, onClose }: ActionMenuProps): 
           </Pressable>
         ))}
       </View>
+      {footnote !== undefined && (
+        <AppText variant="footnote" color="secondaryText">
+          {footnote}
+        </AppText>
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { MAX_IMPORT_DURATION_SEC } from '@/audio/import/importAudio';
 import { ActionMenu, type ActionMenuItem } from '@/components/ActionMenu';
 import type { Song } from '@/song/model';
 import { pasteClips, selectAllClips, splitSelection } from '@/store/editor/clipThunks';
@@ -112,6 +113,7 @@ export function EditorMenus({ song, sheet, onChangeSheet }: EditorMenusProps): R
         isOpen={sheet === 'import'}
         title="Import at the playhead"
         items={importItems}
+        footnote={`WAV, M4A, MP3, FLAC and more, up to ${MAX_IMPORT_DURATION_SEC / 60} minutes.`}
         onClose={onClose}
       />
       <ActionMenu

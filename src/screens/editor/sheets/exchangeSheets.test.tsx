@@ -108,10 +108,18 @@ describe('Mix down & share', () => {
 });
 
 describe('Import', () => {
+  test('states the limit of 60 minutes', async () => {
+    const app = await renderEditor();
+
+    await app.press('Import');
+
+    expect(screen.getByText(/up to 60 minutes/)).toBeOnTheScreen();
+  });
+
   test('adds a picked file as a clip', async () => {
     const app = await renderEditor();
     const bytes = createWavFixture({ samples: sampleSignal(createTone(440), 0.5) });
-    app.system.pickerFile = { name: 'tone.wav', bytes };
+    app.system.pickerFile = { bytes };
 
     await chooseMenuItem(app, 'Import', 'Choose a file');
     await app.advanceUntil(() => app.getSong().clips.length > 0);
