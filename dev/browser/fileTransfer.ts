@@ -1,5 +1,3 @@
-import type { PickedFile } from '@/services/Services';
-
 import type { MemoryFileStore } from '../fake/MemoryFileStore';
 
 const OBJECT_URL_LIFETIME_MS = 60_000;
@@ -16,7 +14,7 @@ export function downloadFile(files: MemoryFileStore, path: string, mimeType: str
 export async function chooseFile(
   cacheFiles: MemoryFileStore,
   kind: 'audio' | 'backup',
-): Promise<PickedFile | null> {
+): Promise<string | null> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     accept: kind === 'audio' ? 'audio/*' : '',
@@ -30,5 +28,5 @@ export async function chooseFile(
   if (!file) return null;
   const cachePath = `picked/${crypto.randomUUID()}`;
   cacheFiles.writeBytes(cachePath, new Uint8Array(await file.arrayBuffer()));
-  return { cachePath, name: file.name };
+  return cachePath;
 }

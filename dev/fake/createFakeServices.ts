@@ -17,7 +17,7 @@ interface FakeSystem {
   permissionAnswer: PermissionStatus;
   isSharingAvailable: boolean;
   /** The file that the picker returns; null cancels it. */
-  pickerFile: { name: string; bytes: Uint8Array } | null;
+  pickerFile: { bytes: Uint8Array } | null;
   sharedFiles: { cachePath: string; mimeType: string; bytes: Uint8Array }[];
   haptics: HapticKind[];
   systemSettingsOpenCount: number;
@@ -106,7 +106,7 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
       if (!system.pickerFile) return null;
       const cachePath = `picked/${createSequentialId()}`;
       cacheFiles.writeBytes(cachePath, system.pickerFile.bytes);
-      return { cachePath, name: system.pickerFile.name };
+      return cachePath;
     },
     playHaptic(kind) {
       system.haptics.push(kind);

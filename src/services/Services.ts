@@ -24,12 +24,6 @@ export interface PedalKeyEvent {
   ageMs: number;
 }
 
-export interface PickedFile {
-  /** A copy in the cache directory, which the caller deletes. */
-  cachePath: string;
-  name: string;
-}
-
 /** Everything that the app needs from the system. Each entry point supplies one implementation. */
 export interface Services {
   appVersion: string;
@@ -44,8 +38,8 @@ export interface Services {
   isSharingAvailable(): Promise<boolean>;
   /** Opens the share sheet for one file in the cache directory. */
   shareFile(cachePath: string, mimeType: string): Promise<void>;
-  /** Resolves to null when the user cancels. */
-  pickFile(kind: 'audio' | 'backup'): Promise<PickedFile | null>;
+  /** Resolves to the cache path of a copy, which the caller deletes; null if the user cancels. */
+  pickFile(kind: 'audio' | 'backup'): Promise<string | null>;
   playHaptic(kind: HapticKind): void;
   setKeepAwake(isEnabled: boolean): void;
   /** Applies the appearance to system views such as the keyboard and the share sheet. */

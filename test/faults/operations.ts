@@ -27,12 +27,12 @@ export const ATOMIC_OPERATIONS = {
   },
   import(rig) {
     const bytes = createWavFixture({ samples: createToneSamples(330, 0.3) });
-    rig.system.pickerFile = { name: 'tone.wav', bytes };
+    rig.system.pickerFile = { bytes };
     return rig.dispatch(importAudioFromPicker());
   },
   async restore(rig) {
     const bytes = await createBackupBytes(rig.services, rig.getSong());
-    rig.system.pickerFile = { name: 'backup.zip', bytes };
+    rig.system.pickerFile = { bytes };
     return rig.dispatch(importBackup());
   },
   duplicate: (rig) => rig.dispatch(duplicateSong(rig.getSong().id)),

@@ -199,7 +199,7 @@ describe('backups', () => {
     const app = await renderSongWithAudio();
     await chooseMenuItem(app, 'Idea', 'Export Backup');
     await app.advanceUntil(() => app.system.sharedFiles.length > 0);
-    app.system.pickerFile = { name: 'Idea.zip', bytes: app.system.sharedFiles[0].bytes };
+    app.system.pickerFile = { bytes: app.system.sharedFiles[0].bytes };
     await app.press('Import Backup');
     await app.advanceUntil(() => getListedNames().length === 2);
     expect(screen.getAllByRole('button', { name: /120 BPM · 4\/4 · 0:02/ })).toHaveLength(2);
@@ -207,7 +207,7 @@ describe('backups', () => {
 
   test('a file that is no backup shows an error and adds nothing', async () => {
     const app = await renderSongList(['Idea']);
-    app.system.pickerFile = { name: 'notes.txt', bytes: new Uint8Array(100) };
+    app.system.pickerFile = { bytes: new Uint8Array(100) };
     await app.press('Import Backup');
     await app.advanceUntil(() => screen.queryByRole('alert'));
     expect(screen.getByRole('alert')).toHaveTextContent(/backup/);

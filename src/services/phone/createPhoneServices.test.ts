@@ -86,10 +86,10 @@ test('a picked file is readable at its cache path and keeps its extension', asyn
   const uri = `${Paths.cache.uri}DocumentPicker/1234.mp3`;
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: '../Riff.mp3' }] });
 
-  const pickedFile = await services.pickFile('audio');
+  const cachePath = await services.pickFile('audio');
 
-  expect(pickedFile).toEqual({ cachePath: 'picked/1234.mp3', name: '../Riff.mp3' });
-  expect(services.cacheFiles.readText(pickedFile.cachePath)).toBe('audio');
+  expect(cachePath).toBe('picked/1234.mp3');
+  expect(services.cacheFiles.readText(cachePath)).toBe('audio');
 });
 
 test('a cancelled picker gives null', async () => {

@@ -11,7 +11,7 @@ import { hide } from 'expo-splash-screen';
 import { Appearance, AppState } from 'react-native';
 
 import { createPhoneAudioDevice, subscribeToPedalKeys } from '../../../modules/audio-device/src';
-import type { HapticKind, PermissionStatus, PickedFile, Services } from '../Services';
+import type { HapticKind, PermissionStatus, Services } from '../Services';
 import { PhoneFileStore } from './PhoneFileStore';
 
 const KEEP_AWAKE_TAG = 'transport';
@@ -41,8 +41,7 @@ export function createPhoneServices(): Services {
     shareFile: (cachePath, mimeType) => shareAsync(cacheFiles.getUri(cachePath), { mimeType }),
     pickFile: (kind) => pickFile(cacheFiles, PICKER_MIME_TYPES[kind]),
     playHaptic: (kind) => void HAPTICS[kind](),
-    setKeepAwake: (isEnabled) =>
-      void (isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake)(KEEP_AWAKE_TAG),
+    setKeepAwake: (isEnabled) => void setKeepAwake(isEnabled),
     setSystemAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     hideSplashScreen: hide,
@@ -64,13 +63,20 @@ async function getMicrophonePermission(): Promise<PermissionStatus> {
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-async function pickFile(cacheFiles: PhoneFileStore, mimeType: string): Promise<PickedFile | null> {
+async function setKeepAwake(isEnabled: boolean): Promise<void> {
+  try {
+    await (isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake)(KEEP_AWAKE_TAG);
+  } catch {
+    // Android rejects while the app has no activity, and so no window to keep awake.
+  }
+}
+
+async function pickFile(cacheFiles: PhoneFileStore, mimeType: string): Promise<string | null> {
   const result = await getDocumentAsync({ type: mimeType, copyToCacheDirectory: true });
   if (result.canceled) return null;
-  const [{ uri, name }] = result.assets;
   // The copy has a unique name with the original extension, which the iOS decoder relies on.
-  const copy = new File(uri);
+  const copy = new File(result.assets[0].uri);
   const cachePath = `picked/${copy.name}`;
   cacheFiles.moveInto(copy, cachePath);
-  return { cachePath, name };
+  return cachePath;
 }

@@ -24,7 +24,7 @@ beforeEach(async () => {
 /** Backs up the song of `rig` and restores it in `targetRig`. Returns the new song's id. */
 async function transferSong(targetRig) {
   await rig.dispatch(exportBackup(songId));
-  targetRig.system.pickerFile = { name: 'backup.zip', bytes: rig.system.sharedFiles.at(-1).bytes };
+  targetRig.system.pickerFile = { bytes: rig.system.sharedFiles.at(-1).bytes };
   return targetRig.dispatch(importBackup());
 }
 
@@ -88,7 +88,7 @@ describe('importBackup', () => {
   });
 
   it('names the cause for a file that is not a backup, and adds no song', async () => {
-    rig.system.pickerFile = { name: 'photo.jpg', bytes: new Uint8Array(100) };
+    rig.system.pickerFile = { bytes: new Uint8Array(100) };
 
     expect(await rig.dispatch(importBackup())).toBeNull();
     expect(listSongs(rig)).toHaveLength(1);

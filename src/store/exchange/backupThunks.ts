@@ -35,12 +35,12 @@ export function exportBackup(songId: string): AppThunk<Promise<JobOutcome>> {
 /** Lets the user pick a backup and adds its song. Resolves to the new song's id, if there is one. */
 export function importBackup(): AppThunk<Promise<string | null>> {
   return async (dispatch, getState, { services }) => {
-    const pickedFile = await dispatch(pickCacheFile('backup'));
-    if (!pickedFile) return null;
+    const cachePath = await dispatch(pickCacheFile('backup'));
+    if (!cachePath) return null;
 
     let songId: string | null = null;
     const restore = async (options: JobOptions): Promise<void> => {
-      const song = await restoreBackup(services, pickedFile.cachePath, options);
+      const song = await restoreBackup(services, cachePath, options);
       songId = song.id;
       const usedNames = selectSongNames(getState());
       const name = usedNames.includes(song.name) ? createCopyName(song.name, usedNames) : song.name;
@@ -48,7 +48,7 @@ export function importBackup(): AppThunk<Promise<string | null>> {
       dispatch(showNotice({ message: `Restored “${name}”`, tone: 'success' }));
     };
     await dispatch(runStoreJob('restore', restore, 'Restore failed'));
-    dispatch(discardCachePath(pickedFile.cachePath));
+    dispatch(discardCachePath(cachePath));
     return songId;
   };
 }

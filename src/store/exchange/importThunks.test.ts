@@ -18,7 +18,7 @@ const TONE_WAV_BYTES = createWavFixture({ samples: createToneSamples(440, 0.5) }
 let rig;
 beforeEach(async () => {
   rig = await createEditorRig();
-  rig.system.pickerFile = { name: 'tone.wav', bytes: TONE_WAV_BYTES };
+  rig.system.pickerFile = { bytes: TONE_WAV_BYTES };
 });
 
 function getLastClipTrackIndex() {
@@ -105,7 +105,7 @@ describe('importAudioFromPicker', () => {
   });
 
   it('names the cause for a file that is not audio, and leaves no file', async () => {
-    rig.system.pickerFile = { name: 'notes.txt', bytes: new Uint8Array(100) };
+    rig.system.pickerFile = { bytes: new Uint8Array(100) };
 
     expect(await rig.dispatch(importAudioFromPicker())).toBe('failed');
     expect(getNoticeMessages(rig)).toEqual([expect.stringMatching(/^Import failed\. \w+/)]);

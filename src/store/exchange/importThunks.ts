@@ -23,9 +23,9 @@ export function importAudioFromPicker(): AppThunk<Promise<JobOutcome>> {
   return async (dispatch) => {
     const target = dispatch(getImportTarget());
     if (!target) return 'failed';
-    const pickedFile = await dispatch(pickCacheFile('audio'));
-    if (!pickedFile) return 'cancelled';
-    return dispatch(importCacheFile(pickedFile.cachePath, target, 'Import failed'));
+    const cachePath = await dispatch(pickCacheFile('audio'));
+    if (!cachePath) return 'cancelled';
+    return dispatch(importCacheFile(cachePath, target, 'Import failed'));
   };
 }
 

@@ -1,6 +1,5 @@
 // Steps that hand a file to the system or take one from it.
 
-import type { PickedFile } from '@/services/Services';
 import { deleteOldExports } from '@/storage/exportDirectories';
 import { IMPORT_DIRECTORIES } from '@/storage/paths';
 
@@ -43,7 +42,7 @@ export function moveCacheFileToPasteboard(
 }
 
 /** Resolves to null if the user cancels, or after a notice if the file cannot be copied. */
-export function pickCacheFile(kind: 'audio' | 'backup'): AppThunk<Promise<PickedFile | null>> {
+export function pickCacheFile(kind: 'audio' | 'backup'): AppThunk<Promise<string | null>> {
   return async (dispatch, _getState, { services }) => {
     try {
       return await services.pickFile(kind);
