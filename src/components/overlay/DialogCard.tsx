@@ -46,7 +46,6 @@ export function DialogCard({
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           <View style={styles.heading}>
@@ -87,8 +86,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.sheet,
     overflow: 'hidden',
   },
-  // With the default flexGrow of 1, Yoga stretches the card to the height of the window.
-  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.lg, padding: SPACING.xl },
   heading: { alignItems: 'center', gap: SPACING.sm },
   text: { alignSelf: 'stretch', textAlign: 'center' },
