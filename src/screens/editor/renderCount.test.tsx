@@ -28,3 +28,15 @@ test('during playback React commits once per beat, and not per frame', async () 
 
   expect(mockRecordCommit).toHaveBeenCalledTimes(6);
 });
+
+test('a recording in the background causes no React commit', async () => {
+  const app = await renderEditor();
+  await app.press('Record');
+  await app.perform(() => app.system.setForeground(false));
+  await app.advance(750);
+  mockRecordCommit.mockClear();
+
+  await app.advance(3000);
+
+  expect(mockRecordCommit).not.toHaveBeenCalled();
+});

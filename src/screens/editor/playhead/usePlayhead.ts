@@ -19,7 +19,8 @@ export function usePlayhead(): Playhead {
   const restingBeat = useAppSelector((state) => selectEngineStatus(state).restingBeat);
   const isChanging = useAppSelector((state) => {
     const status = selectEngineStatus(state);
-    return status.mode !== 'idle' || status.isInputOpen;
+    // In the background, iOS runs animation frames without any delay between them.
+    return state.transport.isForeground && (status.mode !== 'idle' || status.isInputOpen);
   });
 
   const beat = useSharedValue(restingBeat);

@@ -8,12 +8,13 @@ import { selectEngineStatus } from '@/store/transport/transportSelectors';
 const POLL_INTERVAL_MS = 100;
 const NO_PREVIEWS: RecordingPreview[] = [];
 
-/** Polls the engine while `isActive`, and renders again when the result of `select` changes. */
+/** Polls the engine while `isActive` and in the foreground, and renders when the result changes. */
 function usePolledPreviews<T>(isActive: boolean, select: (previews: RecordingPreview[]) => T): T {
   const engine = useEngine();
+  const isForeground = useAppSelector((state) => state.transport.isForeground);
   const [value, setValue] = useState(() => select(NO_PREVIEWS));
   useEffect(() => {
-    if (!isActive) return;
+    if (!isActive || !isForeground) return;
     const intervalId = setInterval(
       () => setValue(select(engine.getRecordingPreviews())),
       POLL_INTERVAL_MS,
@@ -22,7 +23,7 @@ function usePolledPreviews<T>(isActive: boolean, select: (previews: RecordingPre
       clearInterval(intervalId);
       setValue(select(NO_PREVIEWS));
     };
-  }, [engine, isActive, select]);
+  }, [engine, isActive, isForeground, select]);
   return isActive ? value : select(NO_PREVIEWS);
 }
 
