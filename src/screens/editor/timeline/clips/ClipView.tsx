@@ -40,6 +40,8 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
       aria-checked={isSelected}
       accessibilityHint={details.join(', ')}
       accessibilityActions={isSelected ? SELECTED_CLIP_ACTIONS : CLIP_ACTIONS}
+      // VoiceOver reports a double tap here instead of as the `activate` action.
+      onAccessibilityTap={() => props.onAction(clip.id, 'activate')}
       onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
         props.onAction(clip.id, nativeEvent.actionName)
       }

@@ -22,7 +22,7 @@ const SELECTION_EDITS: Record<string, { label: string; createThunk: () => AppThu
 };
 
 export const CLIP_ACTIONS = [
-  { name: 'activate' },
+  { name: 'activate', label: 'Select or deselect' },
   { name: 'selectOnly', label: 'Select only this clip' },
 ];
 

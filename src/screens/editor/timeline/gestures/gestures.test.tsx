@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import {
@@ -112,6 +112,12 @@ test('a tap on the ruler moves the playhead to the nearest beat', async () => {
 });
 
 describe('with a screen reader', () => {
+  test("VoiceOver's double tap adds a clip to the selection", async () => {
+    const app = await renderWithSelection();
+    await app.perform(() => fireEvent(screen.getByLabelText(SECOND_CLIP), 'accessibilityTap'));
+    expect(getSelectedNames()).toEqual([FIRST_CLIP, SECOND_CLIP]);
+  });
+
   test('activating clips builds a multi-selection', async () => {
     const app = await renderWithSelection();
     await performAccessibilityAction(app, SECOND_CLIP, 'activate');
