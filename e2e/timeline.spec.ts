@@ -92,7 +92,7 @@ test('a drag of an edge previews the trim and commits it at release', async ({ p
 test('a clip that is held at the edge scrolls the view and stays visible', async ({ page }) => {
   await selectTrumpet(page);
   await timeline.press(timeline.getLanePoint(8, TRUMPET_LANE));
-  await timeline.moveTo(timeline.getLanePoint(16.9, TRUMPET_LANE));
+  await timeline.moveTo(timeline.getLanePoint(18, TRUMPET_LANE));
   await expect.poll(async () => (await readTimelineState(page)).scrollX).toBeGreaterThan(800);
   await expect(page.getByTestId('selected-clip')).toBeInViewport();
   await timeline.release();

@@ -1,8 +1,8 @@
 import { getFollowingPosition } from './following';
 import { fitRange } from './viewRange';
 
-const WIDTH = 280;
-/** Shows beats -0.5 to 17. */
+const WIDTH = 296;
+/** Shows beats -0.5 to 18. */
 const POSITION = fitRange({ startBeat: 0, endBeat: 16 }, WIDTH);
 
 function followStep(step) {
@@ -18,8 +18,8 @@ test('the view stays while the playhead is in it', () => {
 });
 
 test('the view pages when the playhead leaves it', () => {
-  expect(followStep({ previousBeat: 17, beat: 18 })).toEqual({
-    scrollBeat: 17.5,
+  expect(followStep({ previousBeat: 18, beat: 19 })).toEqual({
+    scrollBeat: 18.5,
     pointsPerBeat: 16,
   });
 });
@@ -30,12 +30,12 @@ test('a view that the user scrolled away from the playhead stays', () => {
 
 test('a view that is zoomed in on part of the loop stays', () => {
   const restingRange = { startBeat: 0, endBeat: 32 };
-  expect(followStep({ previousBeat: 17, beat: 18, restingRange })).toBeNull();
+  expect(followStep({ previousBeat: 18, beat: 19, restingRange })).toBeNull();
 });
 
 test('the view pages through a loop that is too long to fit', () => {
   const restingRange = { startBeat: 0, endBeat: 1000 };
-  expect(followStep({ previousBeat: 17, beat: 18, restingRange }).scrollBeat).toBe(17.5);
+  expect(followStep({ previousBeat: 18, beat: 19, restingRange }).scrollBeat).toBe(18.5);
 });
 
 test('the view fits the loop when the playhead jumps into it', () => {
@@ -46,7 +46,7 @@ test('the view fits the loop when the playhead jumps into it', () => {
 });
 
 test('the view zooms out to keep a growing first loop whole', () => {
-  expect(followStep({ previousBeat: 17, beat: 18, firstLoopStartBeat: 0 })).toEqual(
-    fitRange({ startBeat: 0, endBeat: 36 }, WIDTH),
+  expect(followStep({ previousBeat: 18, beat: 19, firstLoopStartBeat: 0 })).toEqual(
+    fitRange({ startBeat: 0, endBeat: 38 }, WIDTH),
   );
 });

@@ -8,7 +8,7 @@ import {
   zoomPosition,
 } from './viewRange';
 
-const WIDTH = 280;
+const WIDTH = 296;
 const FOUR_BARS = { startBeat: 0, endBeat: 16 };
 const POSITION = { scrollBeat: 100, pointsPerBeat: 16 };
 

@@ -5,8 +5,8 @@ export const MIN_POINTS_PER_BEAT = 2.5;
 export const MAX_POINTS_PER_BEAT = 160;
 /** Points left of beat 0, and left of a fitted range. */
 export const START_PADDING = 8;
-/** Points right of a fitted range. */
-const END_PADDING = 16;
+/** Points right of a fitted range. They keep its end handle out of Android's back swipe zone. */
+const END_PADDING = 32;
 const MIN_FITTED_BEAT_COUNT = 4;
 /** A visible range is fitted again when it covers less than this share of the view. */
 const MIN_FITTED_SHARE = 0.55;
