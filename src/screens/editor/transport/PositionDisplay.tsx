@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import type { TimeSignature } from '@/song/model';
 import { getBeatsPerBar } from '@/song/timing';
 import { useAppSelector } from '@/store/hooks';
-import { selectIsRecording } from '@/store/transport/transportSelectors';
+import { selectIsRecording, selectTransportState } from '@/store/transport/transportSelectors';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { useSharedState } from '../useSharedState';
@@ -15,6 +15,17 @@ import { useSharedState } from '../useSharedState';
 const BEAT_TOLERANCE = 1e-6;
 /** By the number of digits in the bar number, so that the text keeps its width. */
 const FONT_SIZES = [36, 32, 25, 20];
+
+const STATE_LABELS: Record<ReturnType<typeof selectTransportState>, string> = {
+  idle: 'Stopped',
+  playing: 'Playing',
+  countIn: 'Counting in',
+  awaitingSound: 'Waiting to record',
+  awaitingBoundary: 'Waiting to record',
+  recordingLoop: 'Recording a loop',
+  recordingLinear: 'Recording',
+  rendering: 'Processing audio',
+};
 
 interface PositionDisplayProps {
   beat: SharedValue<number>;
@@ -25,6 +36,7 @@ interface PositionDisplayProps {
 export function PositionDisplay({ beat, timeSignature }: PositionDisplayProps): ReactElement {
   const styles = useStyles();
   const isRecording = useAppSelector(selectIsRecording);
+  const transportState = useAppSelector(selectTransportState);
   const wholeBeat = useSharedState(
     useDerivedValue(() => Math.max(0, Math.floor(beat.get() + BEAT_TOLERANCE))),
     0,
@@ -39,7 +51,7 @@ export function PositionDisplay({ beat, timeSignature }: PositionDisplayProps): 
     <View
       accessible
       role="timer"
-      aria-label={`Position, bar ${barText} beat ${beatIndex + 1}`}
+      aria-label={`${STATE_LABELS[transportState]}, bar ${barText} beat ${beatIndex + 1}`}
       style={styles.display}
     >
       <AppText

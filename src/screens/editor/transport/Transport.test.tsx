@@ -97,6 +97,17 @@ test('one tap returns to the original tempo', async () => {
   expect(screen.getByText('Original pitch')).toBeOnTheScreen();
 });
 
+test('a screen reader hears the transport state with the position', async () => {
+  const app = await renderEditor();
+  await addClip(app);
+  expect(screen.getByRole('timer')).toHaveAccessibleName('Stopped, bar 1 beat 1');
+
+  await app.press('Play');
+  await app.advance(750);
+
+  expect(screen.getByRole('timer')).toHaveAccessibleName('Playing, bar 1 beat 2');
+});
+
 test('the position counts the bars and beats of the time signature', async () => {
   const app = await renderEditor({ song: { timeSignature: '3/4' } });
   await addClip(app, { durationSec: 4 });
