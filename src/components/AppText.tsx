@@ -34,9 +34,20 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       {...textProps}
-      style={[styles.text, styles[variant], { color: colors[color] }, style]}
+      style={[
+        styles.text,
+        styles[variant],
+        textProps.adjustsFontSizeToFit && styles.fitted,
+        { color: colors[color] },
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...TYPE, text: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  ...TYPE,
+  text: { fontVariant: ['tabular-nums'] },
+  // iOS shrinks text to 4 points if a fixed line height exceeds its frame by a rounding error.
+  fitted: { lineHeight: undefined },
+});

@@ -1,6 +1,6 @@
 import { SymbolView } from 'expo-symbols';
 import { memo, type ReactElement } from 'react';
-import { PixelRatio, Platform, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { type IconName, PATH_ICONS, SYMBOL_ICONS } from './icons';
@@ -46,8 +46,11 @@ export const Icon = memo(function Icon({ name, size = 22, color }: IconProps): R
         name={{ ios: sfSymbol, android: materialSymbol, web: materialSymbol }}
         size={glyphSize}
         tintColor={color}
-        style={box}
+        style={[box, styles.symbol]}
       />
     </View>
   );
 });
+
+// Android 14 enlarges large text by less than the font scale, so a glyph may not fill its box.
+const styles = StyleSheet.create({ symbol: { alignItems: 'center', justifyContent: 'center' } });

@@ -74,7 +74,12 @@ export function TempoControl({
 }
 
 const styles = StyleSheet.create({
-  captions: { flexDirection: 'row', gap: SPACING.sm, paddingRight: SPACING.md },
+  captions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingRight: SPACING.md,
+  },
   tempo: { fontWeight: '600', flexShrink: 0 },
   pitch: { flex: 1, textAlign: 'right' },
   // The touch targets reach up under the captions, which keeps the transport low.
