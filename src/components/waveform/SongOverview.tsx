@@ -1,5 +1,6 @@
-import { memo, type ReactElement, useEffect, useReducer, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, useEffect, useReducer } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
 
 import type { Clip, Song } from '@/song/model';
 import { useEngine } from '@/store/hooks';
@@ -11,12 +12,22 @@ import { getOverviewLevels, getOverviewRows } from './overviewLevels';
 import { WaveformBars } from './WaveformBars';
 
 const ROW_HEIGHT = 20;
+const ROW_GAP = SPACING.xs;
+const ROW_PITCH = ROW_HEIGHT + ROW_GAP;
+
+interface SongOverviewProps {
+  song: Song;
+  /** A prop, because measuring it would render every row of a list twice. */
+  width: number;
+}
 
 /** A decorative waveform of the whole song, one row per track. */
-export const SongOverview = memo(function SongOverview({ song }: { song: Song }): ReactElement {
+export const SongOverview = memo(function SongOverview({
+  song,
+  width,
+}: SongOverviewProps): ReactElement {
   const { colors } = useTheme();
   const { peaks: peakCache } = useEngine();
-  const [barCount, setBarCount] = useState(0);
   const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => peakCache.subscribe(renderAgain), [peakCache]);
 
@@ -25,29 +36,25 @@ export const SongOverview = memo(function SongOverview({ song }: { song: Song })
     return typeof lookup === 'string' ? null : lookup;
   };
 
+  const barCount = Math.floor(width / BAR_PITCH);
+  const rows = getOverviewRows(song);
+  const height = rows.length * ROW_PITCH - ROW_GAP;
+
   return (
-    <View
-      aria-hidden
-      testID="song-overview"
-      style={styles.rows}
-      onLayout={({ nativeEvent }) => setBarCount(Math.floor(nativeEvent.layout.width / BAR_PITCH))}
-    >
-      {getOverviewRows(song).map(({ trackIndex, clips }) => (
-        <View key={trackIndex} style={styles.row}>
-          {barCount > 0 && (
+    <View aria-hidden testID="song-overview" style={{ height }}>
+      {barCount > 0 && (
+        <Svg width={barCount * BAR_PITCH} height={height}>
+          {rows.map(({ trackIndex, clips }, rowIndex) => (
             <WaveformBars
+              key={trackIndex}
               levels={getOverviewLevels(song, clips, barCount, getPeaks)}
+              top={rowIndex * ROW_PITCH}
               height={ROW_HEIGHT}
               color={colors.tracks[trackIndex]}
             />
-          )}
-        </View>
-      ))}
+          ))}
+        </Svg>
+      )}
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  rows: { gap: SPACING.xs, overflow: 'hidden' },
-  row: { height: ROW_HEIGHT },
 });

@@ -49,6 +49,7 @@ export function SongListScreen(): ReactElement {
 
   const listRef = useRef<FlatList<Song>>(null);
   const [query, setQuery] = useState<string | null>(null);
+  const [rowWidth, setRowWidth] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isNewSongOpen, setIsNewSongOpen] = useState(false);
   const [songAction, setSongAction] = useState<SongAction | null>(null);
@@ -79,12 +80,13 @@ export function SongListScreen(): ReactElement {
       <SongRow
         song={song}
         now={now}
+        width={rowWidth}
         isOpen={song.id === openSongId}
         canPlay={openSongId === null}
         onOpenMenu={openMenu}
       />
     ),
-    [now, openSongId, openMenu],
+    [now, rowWidth, openSongId, openMenu],
   );
 
   const newSongButton = {
@@ -139,6 +141,10 @@ export function SongListScreen(): ReactElement {
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > LARGE_TITLE_HEIGHT)
         }
+        onContentSizeChange={(width) => {
+          // A screen that another one covers can report an empty layout.
+          if (width > 0) setRowWidth(width);
+        }}
         contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + bottomPadding }]}
         ListHeaderComponent={
           isSearching ? null : (

@@ -15,9 +15,13 @@ import { describeSong } from './describeSong';
 import { navigateToSong, returnToSong } from './navigateToSong';
 import { SongWaveform } from './SongWaveform';
 
+const SIDE_PADDING = SPACING.lg;
+
 interface SongRowProps {
   song: Song;
   now: Date;
+  /** 0 until the list is laid out. */
+  width: number;
   /** True while the song is open beside the sidebar. */
   isOpen: boolean;
   /** False while an editor beside the sidebar has the audio. */
@@ -29,6 +33,7 @@ interface SongRowProps {
 export const SongRow = memo(function SongRow({
   song,
   now,
+  width,
   isOpen,
   canPlay,
   onOpenMenu,
@@ -71,7 +76,7 @@ export const SongRow = memo(function SongRow({
           </View>
         )}
       </View>
-      <SongWaveform song={song} canPlay={canPlay} />
+      <SongWaveform song={song} width={width - 2 * SIDE_PADDING} canPlay={canPlay} />
       <IconButton
         icon="more"
         label={`Options for ${song.name}`}
@@ -84,7 +89,7 @@ export const SongRow = memo(function SongRow({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  row: { gap: SPACING.sm, paddingHorizontal: SIDE_PADDING, paddingVertical: 14 },
   highlighted: { backgroundColor: colors.fill },
   titles: { gap: 2, marginRight: TOUCH_TARGET - SPACING.sm, pointerEvents: 'none' },
   badge: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: 2 },
@@ -92,7 +97,7 @@ const useStyles = createThemedStyles((colors) => ({
   menuButton: { position: 'absolute', right: 6, top: SPACING.md },
   separator: {
     position: 'absolute',
-    left: SPACING.lg,
+    left: SIDE_PADDING,
     right: 0,
     bottom: 0,
     height: StyleSheet.hairlineWidth,

@@ -12,17 +12,20 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { togglePreview } from '@/store/transport/playbackThunks';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/ThemeContext';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/theme/tokens';
 
 import { usePlayhead } from '../editor/playhead/usePlayhead';
 
+const OVERVIEW_END_MARGIN = SPACING.md;
+
 interface SongWaveformProps {
   song: Song;
+  width: number;
   canPlay: boolean;
 }
 
 /** The overview of a song with its inline play button. Other touches pass through to the row. */
-export function SongWaveform({ song, canPlay }: SongWaveformProps): ReactElement {
+export function SongWaveform({ song, width, canPlay }: SongWaveformProps): ReactElement {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -44,7 +47,7 @@ export function SongWaveform({ song, canPlay }: SongWaveformProps): ReactElement
       />
       <View style={styles.overview}>
         {hasClips ? (
-          <SongOverview song={song} />
+          <SongOverview song={song} width={width - TOUCH_TARGET - OVERVIEW_END_MARGIN} />
         ) : (
           <AppText variant="footnote" color="secondaryText">
             Nothing recorded yet
@@ -73,7 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
     pointerEvents: 'box-none',
   },
-  overview: { flex: 1, marginVertical: 6, marginRight: SPACING.md, pointerEvents: 'none' },
+  overview: { flex: 1, marginVertical: 6, marginRight: OVERVIEW_END_MARGIN, pointerEvents: 'none' },
   playhead: {
     position: 'absolute',
     top: 0,

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import Svg from 'react-native-svg';
 
 import { type AudioSpan, getBarLevels } from '@/components/waveform/barLevels';
 import { BAR_PITCH } from '@/components/waveform/barPath';
@@ -36,13 +37,15 @@ const Segment = memo(function Segment(
     secondsPerBar: BAR_PITCH * secondsPerPoint,
     barCount,
   });
+  const height = props.clipHeight - CLIP_HEADER_HEIGHT - BOTTOM_PADDING;
   return (
-    <WaveformBars
-      levels={levels}
-      height={props.clipHeight - CLIP_HEADER_HEIGHT - BOTTOM_PADDING}
-      color={props.color}
+    <Svg
+      width={barCount * BAR_PITCH}
+      height={height}
       style={[styles.segment, { left: props.originX + startX }]}
-    />
+    >
+      <WaveformBars levels={levels} height={height} color={props.color} />
+    </Svg>
   );
 });
 
