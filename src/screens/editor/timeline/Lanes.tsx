@@ -84,14 +84,17 @@ export function Lanes({ song, viewport, range, loop }: LanesProps): ReactElement
             <RecordingLayer song={song} range={range} viewport={viewport} />
           </ScrolledLayer>
           <LoopColumn viewport={viewport} loop={loop} />
-          <SelectionLayer
-            song={song}
-            clips={placedClips}
-            selectedIds={selectedIds}
-            clipDrag={clipDrag}
-            draggedPart={draggedPart}
-            viewport={viewport}
-          />
+          {selectedIds.size > 0 && (
+            <SelectionLayer
+              song={song}
+              clips={placedClips}
+              selectedIds={selectedIds}
+              clipDrag={clipDrag}
+              draggedPart={draggedPart}
+              initialRange={range}
+              viewport={viewport}
+            />
+          )}
           <SelectionAreaView viewport={viewport} area={area} />
         </Animated.View>
       </View>

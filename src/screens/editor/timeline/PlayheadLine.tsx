@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -12,7 +12,7 @@ import type { Viewport } from './viewport/viewport';
 
 const DOT_SIZE = 7;
 
-export function PlayheadLine(props: {
+export const PlayheadLine = memo(function PlayheadLine(props: {
   viewport: Viewport;
   beat: SharedValue<number>;
 }): ReactElement {
@@ -32,7 +32,7 @@ export function PlayheadLine(props: {
       <View style={[styles.dot, colorStyle]} />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   playhead: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { applyAlpha } from '@/theme/colors';
@@ -14,7 +14,10 @@ interface SelectionAreaViewProps {
 }
 
 /** The rectangle of an area drag. It covers whole lanes, as the selection will. */
-export function SelectionAreaView({ viewport, area }: SelectionAreaViewProps): ReactElement {
+export const SelectionAreaView = memo(function SelectionAreaView({
+  viewport,
+  area,
+}: SelectionAreaViewProps): ReactElement {
   const styles = useStyles();
   const { scrollBeat, pointsPerBeat, laneHeight, width } = viewport;
   const areaStyle = useAnimatedStyle(() => {
@@ -36,7 +39,7 @@ export function SelectionAreaView({ viewport, area }: SelectionAreaViewProps): R
     };
   });
   return <Animated.View testID="selection-area" style={[styles.area, areaStyle]} />;
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   area: {

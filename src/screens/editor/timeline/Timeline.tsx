@@ -15,6 +15,7 @@ import {
   MIN_LANE_HEIGHT,
   RULER_HEIGHT,
 } from './geometry/dimensions';
+import { createVisibleRange } from './geometry/drawnRange';
 import { Ruler } from './grid/Ruler';
 import { HeaderColumn } from './headers/HeaderColumn';
 import { Lanes } from './Lanes';
@@ -50,7 +51,10 @@ function SongTimeline(props: TimelineProps & { song: Song; size: ViewportSize })
   const styles = useStyles();
   const lastBeat = useMemo(() => Math.max(getSongEndBeat(song), song.loopEndBeat), [song]);
   const viewport = useViewport(song, props.size, lastBeat, playhead.beat);
-  const range = useDrawnRange(viewport);
+  const range = useDrawnRange(
+    viewport,
+    createVisibleRange(viewport.initialPosition, viewport.width),
+  );
   const firstLoopStartBeat = useFirstLoopStartBeat();
   const loop = useLoopDisplay(song, playhead.beat, firstLoopStartBeat);
   const revealBeat = useViewFollowing(viewport, song, playhead.beat, firstLoopStartBeat);

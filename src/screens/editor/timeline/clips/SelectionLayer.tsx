@@ -11,6 +11,7 @@ import type { Song } from '@/song/model';
 
 import { getLayeredClips, type LayeredClip, type PlacedClip } from '../geometry/clipBoxes';
 import type { ClipDrag } from '../geometry/dragPreviews';
+import type { DrawnRange } from '../geometry/drawnRange';
 import type { RangePart } from '../geometry/hitTesting';
 import { clampValue } from '../geometry/viewRange';
 import { ScrolledLayer } from '../viewport/ScrolledLayer';
@@ -25,6 +26,8 @@ interface SelectionLayerProps {
   selectedIds: ReadonlySet<string>;
   clipDrag: SharedValue<ClipDrag | null>;
   draggedPart: RangePart | null;
+  /** The drawn range of the lanes. During a move, this layer draws a range of its own. */
+  initialRange: DrawnRange;
   viewport: Viewport;
 }
 
@@ -39,13 +42,10 @@ export const SelectionLayer = memo(function SelectionLayer(
 ): ReactElement {
   const { song, clips, selectedIds, clipDrag, draggedPart, viewport } = props;
   const { laneHeight, pointsPerBeat } = viewport;
-  const range = useDrawnRange(viewport, clipDrag);
+  const range = useDrawnRange(viewport, props.initialRange, clipDrag);
   const drawnPointsPerBeat = range.pointsPerBeat;
   const selectedClips = useMemo(
-    () =>
-      selectedIds.size === 0
-        ? []
-        : getLayeredClips(clips, range).filter(({ clip }) => selectedIds.has(clip.id)),
+    () => getLayeredClips(clips, range).filter(({ clip }) => selectedIds.has(clip.id)),
     [clips, range, selectedIds],
   );
 

@@ -15,6 +15,12 @@ export interface DrawnRange extends BeatRange {
   pointsPerBeat: number;
 }
 
+/** The view alone. A first render draws it, and `getNextDrawnRange` then adds the margins. */
+export function createVisibleRange(position: ViewPosition, width: number): DrawnRange {
+  const { scrollBeat, pointsPerBeat } = position;
+  return { startBeat: scrollBeat, endBeat: scrollBeat + width / pointsPerBeat, pointsPerBeat };
+}
+
 /** `direction` is 1 during a scroll to later beats, -1 to earlier ones, and otherwise 0. */
 export function createDrawnRange(
   position: ViewPosition,
@@ -51,6 +57,9 @@ export function getNextDrawnRange(
       pointsPerBeat <= drawn.pointsPerBeat * MAX_STRETCH_FACTOR;
     return isZooming && canStretch ? null : createDrawnRange(position, width, 0);
   }
-  if (startMargin >= MIN_OVERSCAN && endMargin >= MIN_OVERSCAN) return null;
-  return createDrawnRange(position, width, startMargin < MIN_OVERSCAN ? -1 : 1);
+  const isStartShort = startMargin < MIN_OVERSCAN;
+  const isEndShort = endMargin < MIN_OVERSCAN;
+  if (isStartShort && isEndShort) return createDrawnRange(position, width, 0);
+  if (isStartShort || isEndShort) return createDrawnRange(position, width, isEndShort ? 1 : -1);
+  return null;
 }

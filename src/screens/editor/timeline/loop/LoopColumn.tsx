@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -10,7 +10,10 @@ import type { LoopDisplay } from './useLoopDisplay';
 import { useRangeStyle } from './useRangeStyle';
 
 /** The faint column over the lanes between the loop points. */
-export function LoopColumn(props: { viewport: Viewport; loop: LoopDisplay }): ReactElement {
+export const LoopColumn = memo(function LoopColumn(props: {
+  viewport: Viewport;
+  loop: LoopDisplay;
+}): ReactElement {
   const styles = useStyles();
   const rangeStyle = useRangeStyle(props.viewport, props.loop.shownRange);
   return (
@@ -18,7 +21,7 @@ export function LoopColumn(props: { viewport: Viewport; loop: LoopDisplay }): Re
       <View style={[styles.fill, props.loop.state === 'off' ? styles.off : styles.on]} />
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   column: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },

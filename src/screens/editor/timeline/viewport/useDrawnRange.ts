@@ -3,7 +3,7 @@ import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-nat
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ClipDrag } from '../geometry/dragPreviews';
-import { createDrawnRange, type DrawnRange, getNextDrawnRange } from '../geometry/drawnRange';
+import { type DrawnRange, getNextDrawnRange } from '../geometry/drawnRange';
 import type { Viewport } from './viewport';
 
 /**
@@ -12,10 +12,11 @@ import type { Viewport } from './viewport';
  */
 export function useDrawnRange(
   viewport: Viewport,
+  initialRange: DrawnRange,
   clipDrag?: SharedValue<ClipDrag | null>,
 ): DrawnRange {
   const { scrollBeat, pointsPerBeat, isZooming, width } = viewport;
-  const [range, setRange] = useState(() => createDrawnRange(viewport.initialPosition, width, 0));
+  const [range, setRange] = useState(initialRange);
   const requestedRange = useSharedValue(range);
   const renderRange = useCallback((next: DrawnRange) => startTransition(() => setRange(next)), []);
 
