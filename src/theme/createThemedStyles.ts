@@ -1,15 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
+import type { Colors } from './colors';
 import { useTheme } from './ThemeContext';
 
-/** Builds the light and the dark style sheet once and returns a hook that selects between them. */
+/** Returns a hook that gives the style sheet of the current theme, built at its first use. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(defineStyles(LIGHT_COLORS));
-  const darkStyles = StyleSheet.create(defineStyles(DARK_COLORS));
+  const stylesByColors = new Map<Colors, Styles>();
   return function useStyles(): Styles {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    const { colors } = useTheme();
+    const styles = stylesByColors.get(colors) ?? StyleSheet.create(defineStyles(colors));
+    stylesByColors.set(colors, styles);
+    return styles;
   };
 }
