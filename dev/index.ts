@@ -16,6 +16,8 @@ async function startApp(options: PreviewOptions): Promise<void> {
   simulateDisplay(options);
   forwardTimelineWheel();
   const services = await createBrowserServices(options);
+  // bench/suites/screens.ts times the opening of the Song List from this mark.
+  performance.mark('app-start');
   registerRootComponent(createApp(services));
 }
 

@@ -6,7 +6,7 @@ import type { PreviewOptions } from '../../previewOptions';
 import { hasMicrophone, openMicrophone, stopStream } from './microphone';
 
 const LOOPBACK_DELAY_SEC = 0.06;
-const SYNTH_GAINS = { synth: 1, clipping: 4, silence: 0 };
+const SYNTH_GAINS = { synth: 1, clipping: 4 };
 
 export interface InputSignal {
   node: AudioNode;
@@ -23,6 +23,7 @@ export async function openInputSignal(
     const node = outputNode.connect(new DelayNode(context, { delayTime: LOOPBACK_DELAY_SEC }));
     return { node, stop: () => outputNode.disconnect(node) };
   }
+  if (kind === 'silence') return startSilence(context);
   if (kind !== 'microphone') return startSynth(context, SYNTH_GAINS[kind]);
   if (!(await hasMicrophone())) {
     showPreviewNotice('No microphone found. The preview records a synthesized guitar.');
@@ -30,6 +31,12 @@ export async function openInputSignal(
   }
   const stream = await openMicrophone();
   return { node: context.createMediaStreamSource(stream), stop: () => stopStream(stream) };
+}
+
+function startSilence(context: AudioContext): InputSignal {
+  const node = new ConstantSourceNode(context, { offset: 0 });
+  node.start();
+  return { node, stop: () => node.stop() };
 }
 
 function startSynth(context: AudioContext, gain: number): InputSignal {
