@@ -38,10 +38,11 @@ export async function createBrowserServices(options: PreviewOptions): Promise<Se
       return () => document.removeEventListener('visibilitychange', handleChange);
     },
     subscribeToPedalKeys,
-    // The preview has no haptics, screen lock or splash screen.
+    // The preview has no haptics, screen lock, splash screen or screen reader focus.
     playHaptic: () => {},
     setKeepAwake: () => {},
     hideSplashScreen: () => {},
+    moveScreenReaderFocus: () => {},
   } satisfies Services;
 
   injectFaults(services, options);

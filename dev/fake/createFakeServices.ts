@@ -120,6 +120,7 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
     hideSplashScreen() {
       system.isSplashScreenVisible = false;
     },
+    moveScreenReaderFocus: () => {},
     subscribeToForeground: (listener) => addListener(system.foregroundListeners, listener),
     subscribeToPedalKeys: (listener) => addListener(system.pedalKeyListeners, listener),
   };

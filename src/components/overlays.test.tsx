@@ -15,6 +15,14 @@ describe('a sheet', () => {
     expect(screen.getByText('No songs yet')).toBeOnTheScreen();
   });
 
+  test("takes the screen reader's focus once it has opened", async () => {
+    const app = await renderApp();
+    const moveFocus = jest.spyOn(app.services, 'moveScreenReaderFocus');
+    await app.press('New Song');
+    await app.advance(300);
+    expect(moveFocus.mock.calls.map(([view]) => view.props['aria-label'])).toEqual(['New Song']);
+  });
+
   test('unmounts after its exit animation', async () => {
     const app = await renderApp();
     await app.press('New Song');

@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { AudioDevice } from '@/audio/device/AudioDevice';
 import type { Appearance } from '@/song/settings';
 import type { FileStore } from '@/storage/FileStore';
@@ -45,6 +47,8 @@ export interface Services {
   /** Applies the appearance to system views such as the keyboard and the share sheet. */
   setSystemAppearance(appearance: Appearance): void;
   hideSplashScreen(): void;
+  /** Moves the focus of VoiceOver or TalkBack to `view`, or to the first element in it. */
+  moveScreenReaderFocus(view: HostInstance): void;
   /** Returns the function that removes the listener. */
   subscribeToForeground(listener: (isForeground: boolean) => void): () => void;
   /**

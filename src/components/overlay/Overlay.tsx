@@ -6,11 +6,13 @@ import {
   useContext,
   useEffect,
   useId,
+  useRef,
   useState,
 } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/theme/ThemeContext';
 import { DURATION_MS } from '@/theme/tokens';
 
@@ -68,6 +70,8 @@ function OverlayLayer({
   children,
 }: OverlayProps & { id: string }): ReactElement {
   const { colors } = useTheme();
+  const services = useServices();
+  const layerRef = useRef<View>(null);
   const updateOpenIds = useContext(UpdateOpenOverlayIdsContext);
   const isTopmost = useContext(OpenOverlayIdsContext).at(-1) === id;
   const openProgress = useOpenProgress();
@@ -82,8 +86,18 @@ function OverlayLayer({
     return () => updateOpenIds((ids) => ids.filter((openId) => openId !== id));
   }, [id, isOpen, updateOpenIds]);
 
+  // A screen reader cannot focus a sheet that is still off screen.
+  useEffect(() => {
+    if (!isTopmost) return;
+    const timer = setTimeout(() => {
+      if (layerRef.current) services.moveScreenReaderFocus(layerRef.current);
+    }, DURATION_MS.normal);
+    return () => clearTimeout(timer);
+  }, [isTopmost, services]);
+
   return (
     <View
+      ref={layerRef}
       role="dialog"
       aria-label={label}
       aria-modal={isTopmost}

@@ -8,7 +8,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { hide } from 'expo-splash-screen';
-import { Appearance, AppState } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState } from 'react-native';
 
 import { createPhoneAudioDevice, subscribeToPedalKeys } from '../../../modules/audio-device/src';
 import type { HapticKind, PermissionStatus, Services } from '../Services';
@@ -45,6 +45,7 @@ export function createPhoneServices(): Services {
     setSystemAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     hideSplashScreen: hide,
+    moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     subscribeToForeground(listener) {
       // iOS is "inactive" under a system alert, such as the permission request. That is foreground.
       const subscription = AppState.addEventListener('change', (state) =>
