@@ -10,6 +10,9 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Sheet } from './Sheet';
 
+/** A longer menu has two columns in a wide sheet, so that it fits a phone in landscape. */
+const MAX_SINGLE_COLUMN_ITEM_COUNT = 6;
+
 export interface ActionMenuItem {
   label: string;
   icon: IconName;
@@ -52,6 +55,7 @@ export function ActionMenu({
             }}
             style={({ pressed }) => [
               styles.item,
+              items.length > MAX_SINGLE_COLUMN_ITEM_COUNT && styles.columnItem,
               pressed && styles.pressed,
               item.disabled && styles.disabled,
             ]}
@@ -77,8 +81,9 @@ export function ActionMenu({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  menu: { marginHorizontal: -SPACING.md },
+  menu: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.md },
   item: {
+    width: '100%',
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
@@ -87,6 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.tool,
   },
+  columnItem: { width: 250, flexGrow: 1 },
   label: { flex: 1 },
   pressed: { backgroundColor: colors.fill },
   disabled: { opacity: DISABLED_OPACITY },

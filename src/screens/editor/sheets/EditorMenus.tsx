@@ -29,15 +29,15 @@ export function EditorMenus({ song, sheet, onChangeSheet }: EditorMenusProps): R
   const isRecording = useAppSelector(selectIsRecording);
   const onClose = (): void => onChangeSheet(null);
 
-  const mixdownItem: ActionMenuItem = {
+  const createMixdownItem = (mixdownSheet: EditorSheet): ActionMenuItem => ({
     label: 'Mix down & share',
     icon: 'share',
     disabled: isRecording || song.clips.length === 0,
-    onPress: () => onChangeSheet('mixdown'),
-  };
+    onPress: () => onChangeSheet(mixdownSheet),
+  });
 
   const songItems: ActionMenuItem[] = [
-    mixdownItem,
+    createMixdownItem('songMixdown'),
     {
       label: 'Select All',
       icon: 'selectAll',
@@ -97,7 +97,7 @@ export function EditorMenus({ song, sheet, onChangeSheet }: EditorMenusProps): R
       disabled: isRecording,
       onPress: () => onChangeSheet('copyToSong'),
     },
-    mixdownItem,
+    createMixdownItem('selectionMixdown'),
     { label: 'Deselect', icon: 'close', onPress: () => dispatch(clearSelection()) },
   ];
 

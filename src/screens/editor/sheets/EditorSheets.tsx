@@ -56,12 +56,17 @@ export function EditorSheets({ song, sheet, onChangeSheet }: EditorSheetsProps):
         <CopyToSongForm song={song} clipCount={clips.length} onDone={onClose} />
       </Sheet>
       <Sheet
-        isOpen={sheet === 'mixdown'}
+        isOpen={sheet === 'songMixdown' || sheet === 'selectionMixdown'}
         title="Mix down & share"
         isDismissible={!isMixingDown}
         onClose={onClose}
       >
-        <MixdownForm song={song} selectedClips={clips} onDone={onClose} />
+        <MixdownForm
+          song={song}
+          selectedClips={clips}
+          initialKind={sheet === 'selectionMixdown' ? 'selection' : 'song'}
+          onDone={onClose}
+        />
       </Sheet>
       <NameDialog
         isOpen={sheet === 'renameSong'}

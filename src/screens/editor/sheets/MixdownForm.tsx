@@ -30,13 +30,19 @@ const FORMAT_OPTIONS = [
 interface MixdownFormProps {
   song: Song;
   selectedClips: Clip[];
+  initialKind: MixScope['kind'];
   onDone: () => void;
 }
 
-export function MixdownForm({ song, selectedClips, onDone }: MixdownFormProps): ReactElement {
+export function MixdownForm({
+  song,
+  selectedClips,
+  initialKind,
+  onDone,
+}: MixdownFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const job = useAppSelector(selectJob);
-  const [preferredKind, setPreferredKind] = useState<MixScope['kind']>('selection');
+  const [preferredKind, setPreferredKind] = useState(initialKind);
   const [format, setFormat] = useState<MixFormat>('m4a');
   const [phase, setPhase] = useState<'choosing' | 'running' | 'failed'>('choosing');
 
@@ -54,26 +60,32 @@ export function MixdownForm({ song, selectedClips, onDone }: MixdownFormProps): 
 
   return (
     <>
-      <PillGroup
-        label="What"
-        options={SCOPE_OPTIONS.map((option) => ({
-          ...option,
-          disabled: isRunning
-            ? option.value !== kind
-            : option.value === 'selection' && !hasSelection,
-        }))}
-        value={kind}
-        onChange={setPreferredKind}
-      />
-      <PillGroup
-        label="Format"
-        options={FORMAT_OPTIONS.map((option) => ({
-          ...option,
-          disabled: isRunning && option.value !== format,
-        }))}
-        value={format}
-        onChange={setFormat}
-      />
+      <View style={styles.choices}>
+        <View style={styles.scope}>
+          <PillGroup
+            label="What"
+            options={SCOPE_OPTIONS.map((option) => ({
+              ...option,
+              disabled: isRunning
+                ? option.value !== kind
+                : option.value === 'selection' && !hasSelection,
+            }))}
+            value={kind}
+            onChange={setPreferredKind}
+          />
+        </View>
+        <View style={styles.format}>
+          <PillGroup
+            label="Format"
+            options={FORMAT_OPTIONS.map((option) => ({
+              ...option,
+              disabled: isRunning && option.value !== format,
+            }))}
+            value={format}
+            onChange={setFormat}
+          />
+        </View>
+      </View>
       {isRunning ? (
         <>
           {/* The job has ended while the system's share sheet is open. */}
@@ -120,6 +132,10 @@ export function MixdownForm({ song, selectedClips, onDone }: MixdownFormProps): 
 }
 
 const styles = StyleSheet.create({
+  // Side by side in a wide sheet, so that the buttons stay in view in landscape.
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xl },
+  scope: { flexGrow: 2, flexBasis: 300 },
+  format: { flexGrow: 1, flexBasis: 140 },
   // As high as the progress bar that replaces it, so that the sheet keeps its height.
   description: { gap: 2, minHeight: 31, justifyContent: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

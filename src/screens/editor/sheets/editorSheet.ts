@@ -7,7 +7,8 @@ type SheetName =
   | 'recordSetup'
   | 'import'
   | 'merge'
-  | 'mixdown';
+  | 'songMixdown'
+  | 'selectionMixdown';
 
 /** The sheet, menu or dialog that the user opened. A `trackId` is the rename dialog of that track. */
 export type EditorSheet = SheetName | { trackId: string };

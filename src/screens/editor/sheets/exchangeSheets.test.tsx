@@ -45,6 +45,16 @@ describe('Mix down & share', () => {
     expect(measureAmplitude(leftChannel, 440)).toBeCloseTo(0.5, 2);
   });
 
+  test('offers the whole song from Song options although clips are selected', async () => {
+    const app = await renderEditor();
+    await addClip(app);
+    await chooseMenuItem(app, 'Song options', 'Select All');
+
+    await chooseMenuItem(app, 'Song options', 'Mix down & share');
+
+    expect(screen.getByRole('radio', { name: 'Whole song' })).toBeChecked();
+  });
+
   test('Copy Audio puts the file on the pasteboard', async () => {
     const app = await renderMixdownSheet();
 
