@@ -68,7 +68,7 @@ describe('hints', () => {
 
     await app.press('Record');
 
-    expect(screen.getByText('Recording starts with the new section')).toBeOnTheScreen();
+    expect(screen.getByText('Waiting for the new section')).toBeOnTheScreen();
   });
 });
 

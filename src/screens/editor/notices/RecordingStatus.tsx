@@ -52,9 +52,10 @@ export function RecordingStatus({ song }: { song: Song }): ReactElement | null {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // Low enough to fit under the name of the lowest lane.
+  // It fits under the name of the lowest lane, and its margin keeps a card off that name.
   hint: {
     alignSelf: 'center',
+    marginTop: 10,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -40,8 +40,7 @@ export function getRecordingHint(
 ): RecordingHint | null {
   if (status.mode === 'countIn') return null;
   if (status.mode === 'awaitingSound') return { message: 'Waiting for your first note' };
-  if (status.mode === 'awaitingBoundary')
-    return { message: 'Recording starts with the new section' };
+  if (status.mode === 'awaitingBoundary') return { message: 'Waiting for the new section' };
   const recording = status.recordings.at(-1);
   if (recording?.isClosing && recording.kind !== 'linear' && settings.snapEnabled) {
     return { message: 'Keep playing to the beat' };

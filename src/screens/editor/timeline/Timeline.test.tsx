@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { reverseSelection, setSelectionGain } from '@/store/editor/clipThunks';
 import { setSelection } from '@/store/editor/editorSlice';
@@ -150,6 +151,20 @@ describe('while the transport runs', () => {
     const heights = getBarHeights('Recording on Track 1');
     expect(heights.length).toBeGreaterThan(earlyBarCount);
     expect(heights[earlyBarCount]).toBeGreaterThan(15);
+  });
+
+  test('the bar of a first loop keeps its length while the last input arrives', async () => {
+    const app = await renderTimeline({ settings: { latencyOffsetMs: 200 } });
+    const getBarWidth = () => getAnimatedStyle(screen.getByTestId('loop-bar')).width;
+    await app.press('Record');
+    await app.advance(1950);
+    const widthBeforeWrap = getBarWidth();
+
+    await app.press('Finish recording');
+    await app.advance(200);
+
+    expect(screen.getByText('First loop')).toBeOnTheScreen();
+    expect(getBarWidth()).toBeGreaterThanOrEqual(widthBeforeWrap);
   });
 
   test('an overdub counts its layers', async () => {

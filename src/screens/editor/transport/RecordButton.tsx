@@ -54,7 +54,7 @@ export function RecordButton({ loopProgress }: RecordButtonProps): ReactElement 
       role="button"
       aria-label={LABELS[phase]}
       {...pressProps}
-      style={({ pressed }) => pressed && styles.pressed}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <View aria-hidden style={styles.face}>
         <Svg width={SIZE} height={SIZE}>
@@ -118,6 +118,8 @@ function ActiveFace({
 }
 
 const styles = StyleSheet.create({
+  // Rounds the focus indicator.
+  button: { borderRadius: SIZE / 2 },
   // The face is replaced during a touch, so it must not be the touch's target.
   face: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   modeLabel: { position: 'absolute', fontWeight: '700' },

@@ -30,7 +30,7 @@ interface LoopBarProps {
 function getLoopText(state: LoopState, length: string): string {
   const textByState = {
     on: length,
-    off: `${length} · loop off`,
+    off: length,
     pending: `Next: ${length}`,
     growing: 'First loop',
   };
@@ -45,18 +45,27 @@ function LoopText({ loop, beatsPerBar }: Pick<LoopBarProps, 'loop' | 'beatsPerBa
     () => editedRange.get().endBeat - editedRange.get().startBeat,
   );
   const beatCount = useSharedState(editedBeatCount, region.endBeat - region.startBeat);
+  const textProps = {
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.3,
+    style: [
+      styles.text,
+      state === 'off' && styles.offText,
+      state === 'pending' && styles.pendingText,
+    ],
+  };
+  // In a narrow bar the suffix wraps out of view, so that the length is not truncated.
   return (
-    <Text
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.3}
-      style={[
-        styles.text,
-        state === 'off' && styles.offText,
-        state === 'pending' && styles.pendingText,
-      ]}
-    >
-      {getLoopText(state, describeLoopLength(beatCount, beatsPerBar))}
-    </Text>
+    <View style={styles.textRow}>
+      <View style={styles.textLine}>
+        <Text {...textProps}>{getLoopText(state, describeLoopLength(beatCount, beatsPerBar))}</Text>
+      </View>
+      {state === 'off' && (
+        <View style={styles.textLine}>
+          <Text {...textProps}>· loop off</Text>
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -144,12 +153,19 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.loop,
   },
   outgoing: { position: 'absolute', bottom: 0, height: 4, backgroundColor: colors.loop },
-  text: {
+  textRow: {
+    height: LOOP_BAR_HEIGHT,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 3,
     marginHorizontal: 2 * GRIP_INSET,
+  },
+  textLine: { height: LOOP_BAR_HEIGHT, maxWidth: '100%', justifyContent: 'center' },
+  text: {
     fontSize: 12,
     fontWeight: '600',
     fontVariant: ['tabular-nums'],
-    textAlign: 'center',
     color: colors.onLoop,
   },
   offText: { color: colors.secondaryText },

@@ -2,6 +2,7 @@ import { useEffect, useMemo } from 'react';
 import {
   type DerivedValue,
   type SharedValue,
+  useAnimatedReaction,
   useDerivedValue,
   useSharedValue,
 } from 'react-native-reanimated';
@@ -36,12 +37,18 @@ export function useLoopDisplay(
   const region = useMemo(() => ({ startBeat, endBeat }), [startBeat, endBeat]);
   const editedRange = useSharedValue(region);
   useEffect(() => editedRange.set(region), [editedRange, region]);
+  // The playhead wraps before the input of a first loop has arrived in full.
+  const recordedEndBeat = useSharedValue(0);
+  useAnimatedReaction(
+    () => (firstLoopStartBeat === null ? null : playheadBeat.get()),
+    (beat) => recordedEndBeat.set(beat === null ? 0 : Math.max(recordedEndBeat.get(), beat)),
+  );
   const shownRange = useDerivedValue(() =>
     firstLoopStartBeat === null
       ? editedRange.get()
       : {
           startBeat: firstLoopStartBeat,
-          endBeat: Math.max(firstLoopStartBeat, playheadBeat.get()),
+          endBeat: Math.max(firstLoopStartBeat, recordedEndBeat.get()),
         },
   );
 
