@@ -21,7 +21,7 @@ import type { CaptureRequest } from './transport/transportState';
 import { getPlaybackPosition } from './transport/transportViews';
 import { AudioFileReader } from './wav/AudioFileReader';
 
-export interface AudioEngineOptions {
+interface AudioEngineOptions {
   device: AudioDevice;
   documentFiles: FileStore;
   cacheFiles: FileStore;

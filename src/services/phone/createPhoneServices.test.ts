@@ -4,10 +4,10 @@ import path from 'node:path';
 
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
-import { impactAsync, selectionAsync } from 'expo-haptics';
+import { impactAsync, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
-import { Appearance, AppState } from 'react-native';
+import { Appearance, AppState, Platform } from 'react-native';
 
 import { createPhoneAudioDevice } from '../../../modules/audio-device/src';
 import { Paths, setRootPath } from '../../../test/support/expoFileSystemMock';
@@ -23,7 +23,13 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/support/expoFileSystemMock'));
 jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: { Light: 'light', Medium: 'medium' },
+  AndroidHaptics: {
+    Long_Press: 'long-press',
+    Virtual_Key: 'virtual-key',
+    Clock_Tick: 'clock-tick',
+  },
   impactAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
   selectionAsync: jest.fn(),
 }));
 jest.mock('expo-keep-awake', () => ({
@@ -35,6 +41,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({}));
 jest.mock('react-native', () => ({
   Appearance: { setColorScheme: jest.fn() },
+  Platform: {},
   AppState: { addEventListener: jest.fn() },
 }));
 jest.mock('../../../modules/audio-device/src', () => ({ createPhoneAudioDevice: jest.fn() }));
@@ -97,7 +104,18 @@ test('a cancelled picker gives null', async () => {
   expect(await services.pickFile('backup')).toBeNull();
 });
 
-test('each haptic kind has its own feedback', () => {
+test('on Android, each haptic kind has its own system feedback', () => {
+  Platform.OS = 'android';
+  for (const kind of ['medium', 'light', 'selection']) services.playHaptic(kind);
+  expect(performAndroidHapticsAsync.mock.calls).toEqual([
+    ['long-press'],
+    ['virtual-key'],
+    ['clock-tick'],
+  ]);
+});
+
+test('on iOS, each haptic kind has its own feedback', () => {
+  Platform.OS = 'ios';
   for (const kind of ['medium', 'light', 'selection']) services.playHaptic(kind);
   expect(impactAsync.mock.calls).toEqual([['medium'], ['light']]);
   expect(selectionAsync).toHaveBeenCalledTimes(1);
@@ -108,6 +126,14 @@ test('keep-awake releases the tag that it activated', () => {
   services.setKeepAwake(false);
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls);
+});
+
+test('keep-awake handles the rejection of an app without an activity', async () => {
+  const then = jest.fn((_resolve, reject) => reject(new Error('The activity is missing')));
+  deactivateKeepAwake.mockReturnValue({ then });
+  services.setKeepAwake(false);
+  await new Promise(setImmediate);
+  expect(then).toHaveBeenCalledWith(expect.any(Function), expect.any(Function));
 });
 
 test('the system appearance removes the override', () => {

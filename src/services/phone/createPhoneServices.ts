@@ -3,12 +3,18 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+  selectionAsync,
+} from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { hide } from 'expo-splash-screen';
-import { AccessibilityInfo, Appearance, AppState } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, Platform } from 'react-native';
 
 import { createPhoneAudioDevice, subscribeToPedalKeys } from '../../../modules/audio-device/src';
 import type { HapticKind, PermissionStatus, Services } from '../Services';
@@ -19,10 +25,17 @@ const KEEP_AWAKE_TAG = 'transport';
 /** File providers report different types for a backup, so its picker accepts any file. */
 const PICKER_MIME_TYPES = { audio: 'audio/*', backup: '*/*' };
 
-const HAPTICS: Record<HapticKind, () => Promise<void>> = {
+const IOS_HAPTICS: Record<HapticKind, () => Promise<void>> = {
   medium: () => impactAsync(ImpactFeedbackStyle.Medium),
   light: () => impactAsync(ImpactFeedbackStyle.Light),
   selection: () => selectionAsync(),
+};
+
+/** On Android the iOS effects are a 50 ms buzz that ignores the touch feedback setting. */
+const ANDROID_HAPTICS: typeof IOS_HAPTICS = {
+  medium: () => performAndroidHapticsAsync(AndroidHaptics.Long_Press),
+  light: () => performAndroidHapticsAsync(AndroidHaptics.Virtual_Key),
+  selection: () => performAndroidHapticsAsync(AndroidHaptics.Clock_Tick),
 };
 
 export function createPhoneServices(): Services {
@@ -40,7 +53,7 @@ export function createPhoneServices(): Services {
     isSharingAvailable: isAvailableAsync,
     shareFile: (cachePath, mimeType) => shareAsync(cacheFiles.getUri(cachePath), { mimeType }),
     pickFile: (kind) => pickFile(cacheFiles, PICKER_MIME_TYPES[kind]),
-    playHaptic: (kind) => void HAPTICS[kind](),
+    playHaptic: (kind) => void (Platform.OS === 'android' ? ANDROID_HAPTICS : IOS_HAPTICS)[kind](),
     setKeepAwake: (isEnabled) => void setKeepAwake(isEnabled),
     setSystemAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
