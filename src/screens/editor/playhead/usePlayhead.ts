@@ -13,6 +13,15 @@ export interface Playhead {
   isClipping: SharedValue<boolean>;
 }
 
+/** Returns a setter that skips an unchanged value, since each write is a call to the UI thread. */
+function createChangeSetter<Value>(sharedValue: SharedValue<Value>): (value: Value) => void {
+  let previousValue: Value | undefined;
+  return (value) => {
+    if (value !== previousValue) sharedValue.set(value);
+    previousValue = value;
+  };
+}
+
 /** Copies the engine's position and input level on every display frame, without a React commit. */
 export function usePlayhead(): Playhead {
   const engine = useEngine();
@@ -30,15 +39,20 @@ export function usePlayhead(): Playhead {
   const isClipping = useSharedValue(false);
 
   useEffect(() => {
+    const setBeat = createChangeSetter(beat);
+    const setCountInBeat = createChangeSetter(countInBeat);
+    const setLoopProgress = createChangeSetter(loopProgress);
+    const setInputPeak = createChangeSetter(inputPeak);
+    const setIsClipping = createChangeSetter(isClipping);
     let frameId = 0;
     function copyEngineValues(): void {
       const position = engine.getPosition();
       const level = engine.getInputLevel();
-      beat.set(position.beat);
-      countInBeat.set(position.countInBeat);
-      loopProgress.set(position.loopProgress);
-      inputPeak.set(level.peak);
-      isClipping.set(level.isClipping);
+      setBeat(position.beat);
+      setCountInBeat(position.countInBeat);
+      setLoopProgress(position.loopProgress);
+      setInputPeak(level.peak);
+      setIsClipping(level.isClipping);
       if (isChanging) frameId = requestAnimationFrame(copyEngineValues);
     }
     copyEngineValues();
