@@ -111,6 +111,7 @@ export const STATES = {
     startDrag('Loop start', 0.5, 60),
     releaseDrag,
   ],
+  'editor-new-section': [DEMO_SONG, tapButton('Next Section')],
   'editor-tracks-full': [FULL_SONG, record],
   'editor-track-names': [DEMO_SONG, tapControl('switch', 'Rename tracks')],
   'editor-not-found': ['/song/unknown'],

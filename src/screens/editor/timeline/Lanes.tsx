@@ -11,15 +11,15 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { ClipLayer } from './clips/ClipLayer';
-import { TitleText } from './clips/ClipTitle';
 import { RecordingLayer } from './clips/RecordingLayer';
 import { SelectionLayer } from './clips/SelectionLayer';
-import { getLayeredClips, placeClips } from './geometry/clipBoxes';
+import { findLaneGaps, getLayeredClips, placeClips } from './geometry/clipBoxes';
 import { CLIP_MARGIN } from './geometry/dimensions';
 import type { DrawnRange } from './geometry/drawnRange';
 import { START_PADDING } from './geometry/viewRange';
 import { useLaneGestures } from './gestures/useLaneGestures';
 import { Grid } from './grid/Grid';
+import { LaneName } from './LaneName';
 import { LoopColumn } from './loop/LoopColumn';
 import type { LoopDisplay } from './loop/useLoopDisplay';
 import { SelectionAreaView } from './SelectionAreaView';
@@ -49,8 +49,12 @@ export function Lanes({ song, viewport, range, loop }: LanesProps): ReactElement
   const { gesture, clipDrag, draggedPart, area } = useLaneGestures(viewport, song, placedClips);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
 
-  // Clips carry the name of their track, so only a lane without one shows the name itself.
-  const occupiedTrackIds = new Set(drawnClips.map(({ clip }) => clip.trackId));
+  // A shorter gap cannot fill the view, and leaving it out keeps the worklets' data small.
+  const minGapBeatCount = viewport.width / range.pointsPerBeat / 2;
+  const gapsByLane = useMemo(
+    () => findLaneGaps(drawnClips, minGapBeatCount),
+    [drawnClips, minGapBeatCount],
+  );
   const getNameColor = (trackId: string): string =>
     recordings.some((recording) => recording.trackId === trackId)
       ? colors.recordText
@@ -62,13 +66,12 @@ export function Lanes({ song, viewport, range, loop }: LanesProps): ReactElement
         <Animated.View style={[{ height: TRACK_COUNT * laneHeight }, scrollStyle]}>
           {tracks.map((track) => (
             <View key={track.id} style={[styles.lane, { height: laneHeight }]}>
-              {!occupiedTrackIds.has(track.id) && (
-                <TitleText
-                  title={track.name}
-                  color={getNameColor(track.id)}
-                  width={viewport.width}
-                />
-              )}
+              <LaneName
+                name={track.name}
+                color={getNameColor(track.id)}
+                gaps={gapsByLane[track.index]}
+                viewport={viewport}
+              />
             </View>
           ))}
           <ScrolledLayer viewport={viewport} drawnPointsPerBeat={range.pointsPerBeat}>

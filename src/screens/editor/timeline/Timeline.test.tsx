@@ -119,6 +119,21 @@ describe('the view', () => {
     expect(getView().scrollBeat).toBeCloseTo(63.5, 1);
   });
 
+  test('names a lane whose clips are out of view', async () => {
+    const app = await renderTimeline({ clips: [{ beatCount: 16 }] });
+    const getNameOpacity = () =>
+      getAnimatedStyle(screen.getAllByTestId('lane-name', { includeHiddenElements: true })[0])
+        .opacity;
+    await app.dispatch(toggleLoop());
+    await waitForView(app);
+    expect(getNameOpacity()).toBe(0);
+
+    await app.press('Next Section');
+    await waitForView(app);
+
+    expect(getNameOpacity()).toBe(1);
+  });
+
   test('pages after the playhead outside a loop', async () => {
     const app = await renderTimeline({ clips: [{ startBeat: 40 }] });
     await app.press('Play');

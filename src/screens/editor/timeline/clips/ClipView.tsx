@@ -48,7 +48,10 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
       style={[
         styles.clip,
         { left, top, width, height },
-        { backgroundColor: isUpperLayer ? colors.lanes : clipColors.body },
+        {
+          backgroundColor: isUpperLayer ? colors.lanes : clipColors.body,
+          outlineColor: clipColors.edge,
+        },
         props.isDragged && styles.dragged,
       ]}
     >
@@ -90,7 +93,14 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
 });
 
 const styles = StyleSheet.create({
-  clip: { position: 'absolute', borderRadius: RADIUS.clip },
+  // Unlike a border, an outline does not shift the waveform.
+  clip: {
+    position: 'absolute',
+    borderRadius: RADIUS.clip,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineOffset: -1,
+  },
   dragged: { opacity: 0.35 },
   layer: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.clip, borderWidth: 1 },
   missing: {

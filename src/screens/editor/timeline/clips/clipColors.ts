@@ -1,11 +1,14 @@
 import { applyAlpha, type Colors } from '@/theme/colors';
 
 const BODY_ALPHA = 0.15;
+const EDGE_ALPHA = 0.3;
 const MUTED_BODY_ALPHA = 0.1;
 
 interface ClipColors {
   /** Translucent, so that the grid shows through. */
   body: string;
+  /** Separates adjacent clips. */
+  edge: string;
   /** The waveform and the outline. */
   stroke: string;
   title: string;
@@ -23,6 +26,7 @@ export function getClipColors(
     body: isPlaying
       ? applyAlpha(colors.tracks[laneIndex], BODY_ALPHA)
       : applyAlpha(colors.secondaryText, MUTED_BODY_ALPHA),
+    edge: applyAlpha(isPlaying ? colors.tracks[laneIndex] : colors.secondaryText, EDGE_ALPHA),
     stroke: isPlaying ? colors.tracks[laneIndex] : applyAlpha(colors.secondaryText, 0.7),
     title: isMissing ? colors.recordText : colors.secondaryText,
     header: isPlaying ? colors.trackFills[laneIndex] : colors.secondaryText,

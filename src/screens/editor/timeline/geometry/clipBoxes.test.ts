@@ -1,4 +1,4 @@
-import { getLayeredClips } from './clipBoxes';
+import { findLaneGaps, getLayeredClips } from './clipBoxes';
 
 const RANGE = { startBeat: 0, endBeat: 32 };
 
@@ -35,4 +35,31 @@ test('clips outside the range are left out', () => {
 test('a clip is exposed up to the first clip over it', () => {
   const clips = [0, 6, 3].map((startBeat) => ({ startBeat, endBeat: startBeat + 8, laneIndex: 0 }));
   expect(getLayeredClips(clips, RANGE)[0].exposedEndBeat).toBe(3);
+});
+
+describe('findLaneGaps', () => {
+  test('a lane without clips is one gap', () => {
+    expect(findLaneGaps([], 4)[0]).toEqual([{ startBeat: -Infinity, endBeat: Infinity }]);
+  });
+
+  test('gaps shorter than minBeatCount are left out', () => {
+    const clips = [
+      { laneIndex: 1, startBeat: 20, endBeat: 24 },
+      { laneIndex: 1, startBeat: 0, endBeat: 8 },
+      { laneIndex: 1, startBeat: 10, endBeat: 12 },
+    ];
+    expect(findLaneGaps(clips, 4)[1]).toEqual([
+      { startBeat: -Infinity, endBeat: 0 },
+      { startBeat: 12, endBeat: 20 },
+      { startBeat: 24, endBeat: Infinity },
+    ]);
+  });
+
+  test('a clip inside a longer one opens no gap', () => {
+    const clips = [
+      { laneIndex: 0, startBeat: 0, endBeat: 16 },
+      { laneIndex: 0, startBeat: 2, endBeat: 4 },
+    ];
+    expect(findLaneGaps(clips, 4)[0].at(-1)).toEqual({ startBeat: 16, endBeat: Infinity });
+  });
 });

@@ -1,4 +1,4 @@
-import type { Clip, Song } from '@/song/model';
+import { type Clip, type Song, TRACK_COUNT } from '@/song/model';
 import { type BeatRange, getClipEndBeat } from '@/song/timing';
 
 /** Clips that abut within this many beats do not overlap. */
@@ -56,4 +56,23 @@ export function getLayeredClips(clips: readonly PlacedClip[], range: BeatRange):
     laneClips.push({ ...placed, layerIndex, exposedEndBeat: placed.endBeat });
   }
   return clipsByLane.flat();
+}
+
+/** For each lane, the ranges of at least `minBeatCount` that none of `clips` overlaps. */
+export function findLaneGaps(clips: readonly ClipBox[], minBeatCount: number): BeatRange[][] {
+  const gapsByLane = Array.from({ length: TRACK_COUNT }, (): BeatRange[] => []);
+  const endBeatByLane = gapsByLane.map(() => -Infinity);
+  for (const { laneIndex, startBeat, endBeat } of [...clips].sort(
+    (first, second) => first.startBeat - second.startBeat,
+  )) {
+    const previousEndBeat = endBeatByLane[laneIndex];
+    if (startBeat - previousEndBeat >= minBeatCount) {
+      gapsByLane[laneIndex].push({ startBeat: previousEndBeat, endBeat: startBeat });
+    }
+    endBeatByLane[laneIndex] = Math.max(previousEndBeat, endBeat);
+  }
+  return gapsByLane.map((gaps, laneIndex) => [
+    ...gaps,
+    { startBeat: endBeatByLane[laneIndex], endBeat: Infinity },
+  ]);
 }
