@@ -183,6 +183,13 @@ describe('sections', () => {
     expect(describeClips(rig.getSong())[1]).toEqual([1, 4, 6]);
   });
 
+  test('Next Section takes a stopped playhead along', async () => {
+    const rig = await createEditorRig();
+    addLoop(rig, new Float32Array(96_000), 4);
+    rig.dispatch(moveLoopSection(1));
+    expect(rig.engine.getPosition().beat).toBe(4);
+  });
+
   test('Previous Section does not move the region before the song', async () => {
     const rig = await createEditorRig();
     rig.dispatch(setLoopRegion(2, 6));

@@ -43,6 +43,9 @@ export function moveLoopSection(direction: 1 | -1): AppThunk {
     // The tolerance absorbs the floating-point error of a fractional length.
     if (startBeat < -1e-6) return;
     dispatch(setLoopRegion(Math.max(0, startBeat), song.loopEndBeat + deltaBeats));
+    // The view follows the region, and a paste or an import must land in view.
+    if (song.loopEnabled && selectEngineStatus(getState()).mode === 'idle')
+      dispatch(seekToBeat(startBeat));
   };
 }
 
