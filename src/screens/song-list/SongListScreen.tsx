@@ -92,7 +92,8 @@ export function SongListScreen(): ReactElement {
   const newSongButton = {
     label: 'New Song',
     icon: 'add',
-    variant: 'destructive',
+    // Beside an editor, red is kept for its Record button.
+    variant: openSongId === null ? 'destructive' : 'primary',
     onPress: () => setIsNewSongOpen(true),
   } as const;
 
