@@ -40,19 +40,17 @@ export function Row({
     <>
       {leading}
       {icon && <Icon name={icon} color={colors.accent} />}
-      <View style={styles.titles}>
-        <AppText variant="control">{title}</AppText>
-        {subtitle !== undefined && (
-          <AppText variant="footnote" color="secondaryText">
-            {subtitle}
-          </AppText>
-        )}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <AppText variant="control">{title}</AppText>
+          {subtitle !== undefined && (
+            <AppText variant="footnote" color="secondaryText">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && <AppText color="secondaryText">{value}</AppText>}
       </View>
-      {value !== undefined && (
-        <AppText color="secondaryText" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {children}
     </>
   );
@@ -88,8 +86,15 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 10,
   },
-  titles: { flex: 1, gap: 2 },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  // With large text the value wraps under the title, which would otherwise break inside a word.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  titles: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   pressed: { backgroundColor: colors.fillPressed },
   disabled: { opacity: DISABLED_OPACITY },
 }));
