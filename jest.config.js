@@ -27,7 +27,8 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test also compiles the whole app.
+  testTimeout: 240_000,
   projects: [
     {
       displayName: 'node',
