@@ -46,7 +46,7 @@ export function Lanes({ song, viewport, range, loop }: LanesProps): ReactElement
   const selectedClipIds = useAppSelector((state) => state.editor.selectedClipIds);
   const selectedIds = useMemo(() => new Set(selectedClipIds), [selectedClipIds]);
   const recordings = useAppSelector((state) => selectEngineStatus(state).recordings);
-  const { gesture, clipDrag, draggedPart, area } = useLaneGestures(viewport, song, placedClips);
+  const { gesture, clipDrag, area } = useLaneGestures(viewport, song, placedClips);
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }));
 
   // A shorter gap cannot fill the view, and leaving it out keeps the worklets' data small.
@@ -80,7 +80,7 @@ export function Lanes({ song, viewport, range, loop }: LanesProps): ReactElement
               song={song}
               clips={drawnClips}
               selectedIds={selectedIds}
-              isDraggingSelection={draggedPart !== null}
+              clipDrag={clipDrag}
               range={range}
               viewport={viewport}
             />
@@ -93,7 +93,6 @@ export function Lanes({ song, viewport, range, loop }: LanesProps): ReactElement
               clips={placedClips}
               selectedIds={selectedIds}
               clipDrag={clipDrag}
-              draggedPart={draggedPart}
               initialRange={range}
               viewport={viewport}
             />

@@ -1,4 +1,5 @@
 import { memo, type ReactElement, useCallback } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 
 import type { Song } from '@/song/model';
 import { getBeatsPerBar } from '@/song/timing';
@@ -6,23 +7,26 @@ import { useAppDispatch } from '@/store/hooks';
 
 import { describeClip } from '../descriptions';
 import type { LayeredClip } from '../geometry/clipBoxes';
+import type { ClipDrag } from '../geometry/dragPreviews';
 import type { DrawnRange } from '../geometry/drawnRange';
 import type { Viewport } from '../viewport/viewport';
 import { runClipAction } from './clipAccessibility';
 import { getClipProps } from './clipProps';
 import { ClipView } from './ClipView';
+import { useDraggedPart } from './useDraggedPart';
 
 interface ClipLayerProps {
   song: Song;
   clips: readonly LayeredClip[];
   selectedIds: ReadonlySet<string>;
-  isDraggingSelection: boolean;
+  clipDrag: SharedValue<ClipDrag | null>;
   range: DrawnRange;
   viewport: Viewport;
 }
 
 export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactElement[] {
   const { song, selectedIds } = props;
+  const isDraggingSelection = useDraggedPart(props.clipDrag) !== null;
   const dispatch = useAppDispatch();
   const handleAction = useCallback(
     (clipId: string, actionName: string) => dispatch(runClipAction(clipId, actionName)),
@@ -39,7 +43,7 @@ export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactEl
         Math.min(layered.exposedEndBeat, props.range.endBeat) * props.range.pointsPerBeat
       }
       isSelected={selectedIds.has(layered.clip.id)}
-      isDragged={props.isDraggingSelection && selectedIds.has(layered.clip.id)}
+      isDragged={isDraggingSelection && selectedIds.has(layered.clip.id)}
       onAction={handleAction}
     />
   ));

@@ -19,13 +19,13 @@ import { useDrawnRange } from '../viewport/useDrawnRange';
 import type { Viewport } from '../viewport/viewport';
 import { getClipProps } from './clipProps';
 import { SelectedClipView } from './SelectedClipView';
+import { useDraggedPart } from './useDraggedPart';
 
 interface SelectionLayerProps {
   song: Song;
   clips: readonly PlacedClip[];
   selectedIds: ReadonlySet<string>;
   clipDrag: SharedValue<ClipDrag | null>;
-  draggedPart: RangePart | null;
   /** The drawn range of the lanes. During a move, this layer draws a range of its own. */
   initialRange: DrawnRange;
   viewport: Viewport;
@@ -40,7 +40,8 @@ function getEdgeShift(drag: ClipDrag | null, edge: RangePart, pointsPerBeat: num
 export const SelectionLayer = memo(function SelectionLayer(
   props: SelectionLayerProps,
 ): ReactElement {
-  const { song, clips, selectedIds, clipDrag, draggedPart, viewport } = props;
+  const { song, clips, selectedIds, clipDrag, viewport } = props;
+  const draggedPart = useDraggedPart(clipDrag);
   const { laneHeight, pointsPerBeat } = viewport;
   const range = useDrawnRange(viewport, props.initialRange, clipDrag);
   const drawnPointsPerBeat = range.pointsPerBeat;

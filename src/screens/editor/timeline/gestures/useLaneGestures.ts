@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { cancelAnimation, type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -12,7 +12,6 @@ import {
   findSelectionHit,
   type LaneDrag,
   type LanePoint,
-  type RangePart,
 } from '../geometry/hitTesting';
 import { dragView, flingView, getLanePoint, type Viewport } from '../viewport/viewport';
 import { useClipEditing } from './useClipEditing';
@@ -31,8 +30,6 @@ export interface SelectionArea {
 interface LaneGestures {
   gesture: ComposedGesture;
   clipDrag: SharedValue<ClipDrag | null>;
-  /** The part of the selection that is being dragged, for renders. */
-  draggedPart: RangePart | null;
   area: SharedValue<SelectionArea | null>;
 }
 
@@ -50,7 +47,6 @@ export function useLaneGestures(
   const drag = useSharedValue<LaneDrag | null>(null);
   const clipDrag = useSharedValue<ClipDrag | null>(null);
   const area = useSharedValue<SelectionArea | null>(null);
-  const [draggedPart, setDraggedPart] = useState<RangePart | null>(null);
 
   const updatePreview = useCallback(
     (to: LanePoint) => {
@@ -74,7 +70,6 @@ export function useLaneGestures(
   const finishClipDrag = useCallback(
     (committedDrag: ClipDrag | null) => {
       if (committedDrag !== null) applyDrag(committedDrag);
-      setDraggedPart(null);
       clipDrag.set(null);
     },
     [applyDrag, clipDrag],
@@ -124,7 +119,6 @@ export function useLaneGestures(
         });
         drag.set(next);
         viewport.isDragging.set(true);
-        if (next.kind === 'clips') scheduleOnRN(setDraggedPart, next.hit.part);
       })
       .onChange(({ x, y, changeX }) => {
         const current = drag.get();
@@ -173,5 +167,5 @@ export function useLaneGestures(
     selectArea,
   ]);
 
-  return { gesture, clipDrag, draggedPart, area };
+  return { gesture, clipDrag, area };
 }
