@@ -8,6 +8,10 @@ test('bars are 3 points apart', () => {
   expect(createBarPath([1, 1], 30)).toBe('M1.5 1v28M4.5 1v28');
 });
 
+test('a row can start below the top of its image', () => {
+  expect(createBarPath([1], 30, 24)).toBe('M1.5 25v28');
+});
+
 test('silence is a dot on the center line', () => {
   expect(createBarPath([0], 30)).toBe('M1.5 14.75v0.5');
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { selectSongsByDate } from '@/store/library/librarySelectors';
@@ -56,6 +56,16 @@ describe('the list', () => {
     expect(
       screen.getByRole('button', { name: /^Idea, 120 BPM · 4\/4 · 0:02 · Today, / }),
     ).toBeOnTheScreen();
+  });
+
+  test('fits the overview of a song to the width of the list', async () => {
+    const app = await renderSongWithAudio();
+    await app.perform(() =>
+      fireEvent(screen.getByRole('button', { name: /^Idea, / }), 'contentSizeChange', 388, 800),
+    );
+    const path = screen.getByTestId('waveform-bars', { includeHiddenElements: true });
+    // The margins and the play button leave 300 points, at 3 points a bar.
+    expect(path.props.d.match(/v/g)).toHaveLength(100);
   });
 
   test('opens the editor of a pressed song', async () => {

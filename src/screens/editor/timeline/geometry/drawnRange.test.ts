@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createDrawnRange, getNextDrawnRange } from './drawnRange';
+import { createDrawnRange, createVisibleRange, getNextDrawnRange } from './drawnRange';
 import { MAX_POINTS_PER_BEAT, MIN_POINTS_PER_BEAT, zoomPosition } from './viewRange';
 
 const WIDTH = 280;
@@ -45,6 +45,11 @@ test.each([
 ])('during a zoom by %d, the need for a render is %s', (factor, expected) => {
   const zoomed = zoomPosition(POSITION, factor, WIDTH / 2);
   expect(getNextDrawnRange(DRAWN, zoomed, WIDTH, true) !== null).toBe(expected);
+});
+
+test('the first range gets the same margin on both sides', () => {
+  const firstRange = createVisibleRange(POSITION, WIDTH);
+  expect(getNextDrawnRange(firstRange, POSITION, WIDTH, false)).toEqual(DRAWN);
 });
 
 test('the end of a zoom renders at the new scale', () => {
