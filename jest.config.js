@@ -29,6 +29,8 @@ function createScreenProject(platform) {
 module.exports = {
   // With a cold cache, the first screen test also compiles the whole app.
   testTimeout: 240_000,
+  // Each screen suite leaves its copy of the app in the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
