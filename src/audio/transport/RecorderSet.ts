@@ -1,12 +1,11 @@
 import { SAMPLE_RATE } from '@/song/timing';
 import type { FileStore } from '@/storage/FileStore';
+import { RESERVED_BYTE_COUNT } from '@/storage/freeSpace';
 
 import type { FinishedRecording } from '../capture/finishRecording';
 import type { Recorder } from '../capture/Recorder';
 import { getEndFrame, scheduleEnd } from './captureTiming';
 
-/** A running recording stops when less storage than this is free. */
-const MIN_FREE_BYTE_COUNT = 20 * 1024 * 1024;
 const STORAGE_CHECK_INTERVAL_FRAME_COUNT = SAMPLE_RATE;
 const INITIAL_WRITE_FRAME_COUNT = SAMPLE_RATE;
 /** How long a closing recording waits for input that is overdue. */
@@ -60,7 +59,7 @@ export class RecorderSet {
       }
       if (currentFrame < this.nextStorageCheckFrame) return null;
       this.nextStorageCheckFrame = currentFrame + STORAGE_CHECK_INTERVAL_FRAME_COUNT;
-      return this.files.getFreeByteCount() < MIN_FREE_BYTE_COUNT ? 'lowStorage' : null;
+      return this.files.getFreeByteCount() < RESERVED_BYTE_COUNT ? 'lowStorage' : null;
     } catch {
       return 'writeError';
     }

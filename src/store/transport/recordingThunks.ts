@@ -3,6 +3,7 @@ import { isCaptureMode } from '@/audio/transport/transportState';
 import { mergeFields } from '@/song/mergeFields';
 import type { Song } from '@/song/model';
 import { findRecordingTrack, makeTrackAudible } from '@/song/tracks';
+import { NEW_RECORDING_MIN_FREE_BYTE_COUNT } from '@/storage/freeSpace';
 
 import { selectOpenSong } from '../editor/editorSelectors';
 import { undoEdit, updateSong } from '../history/historyThunks';
@@ -17,9 +18,6 @@ import {
   selectIsRecording,
 } from './transportSelectors';
 import { showPrompt } from './transportSlice';
-
-/** Less free storage than this blocks a new recording. */
-const MIN_FREE_BYTE_COUNT = 100 * 1024 * 1024;
 
 /** A larger age means that the event's timestamp is on another clock. */
 const MAX_TAP_AGE_MS = 1000;
@@ -39,7 +37,7 @@ function getRecordingKind(state: RootState, song: Song): RecordingKind {
 /** Chooses the track and makes it audible. Returns null, with a prompt, if recording is blocked. */
 function prepareTrack(song: Song): AppThunk<string | null> {
   return (dispatch, getState, { services }) => {
-    if (services.documentFiles.getFreeByteCount() < MIN_FREE_BYTE_COUNT) {
+    if (services.documentFiles.getFreeByteCount() < NEW_RECORDING_MIN_FREE_BYTE_COUNT) {
       dispatch(showPrompt('lowStorage'));
       return null;
     }
