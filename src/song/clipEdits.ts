@@ -8,19 +8,27 @@ import {
   MAX_CLIP_GAIN,
   MIN_CLIP_DURATION_SEC,
 } from './clipLimits';
-import { getOtherClips, updateClips } from './clips';
+import { cloneClip, getOtherClips, updateClips } from './clips';
 import type { Clip, Song } from './model';
 import { normalizeBeat, sliceClip } from './sliceClip';
 import { convertSecondsToBeats, getClipEndBeat } from './timing';
 
 export function reverseClips(song: Song, clips: readonly Clip[]): Song {
-  return updateClips(song, clips, (clip) => ({ ...clip, reversed: !clip.reversed }));
+  return updateClips(song, clips, (clip) => {
+    const reversedClip = cloneClip(clip);
+    reversedClip.reversed = !clip.reversed;
+    return reversedClip;
+  });
 }
 
 export function setClipGain(song: Song, clips: readonly Clip[], requestedGain: number): Song {
   const gain = clamp(requestedGain, 0, MAX_CLIP_GAIN);
   const differingClips = clips.filter((clip) => clip.gain !== gain);
-  return updateClips(song, differingClips, (clip) => ({ ...clip, gain }));
+  return updateClips(song, differingClips, (clip) => {
+    const scaledClip = cloneClip(clip);
+    scaledClip.gain = gain;
+    return scaledClip;
+  });
 }
 
 /** Clamps the deltas to `getMoveLimits`. The moved clips go on top of those that they overlap. */
@@ -35,11 +43,11 @@ export function moveClips(
   const trackShift = clamp(deltaTrackIndex, limits.minDeltaTrackIndex, limits.maxDeltaTrackIndex);
   if (beatShift === 0 && trackShift === 0) return song;
   const trackIds = song.tracks.map((track) => track.id);
-  const movedClips = clips.map((clip) => ({
-    ...clip,
-    startBeat: normalizeBeat(clip.startBeat + beatShift),
-    trackId: trackIds[trackIds.indexOf(clip.trackId) + trackShift],
-  }));
+  const movedClips = clips.map(cloneClip);
+  for (const clip of movedClips) {
+    clip.startBeat = normalizeBeat(clip.startBeat + beatShift);
+    if (trackShift !== 0) clip.trackId = trackIds[trackIds.indexOf(clip.trackId) + trackShift];
+  }
   return { ...song, clips: getOtherClips(song, clips).concat(movedClips) };
 }
 

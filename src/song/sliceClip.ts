@@ -1,3 +1,4 @@
+import { cloneClip } from './clips';
 import type { Clip } from './model';
 import { type BeatRange, convertBeatsToSeconds, getClipEndBeat } from './timing';
 
@@ -16,10 +17,9 @@ export function sliceClip(clip: Clip, range: BeatRange, baseTempoBpm: number): C
     : range.startBeat - clip.startBeat;
   const headShiftSec = convertBeatsToSeconds(normalizeBeat(headShiftBeats), baseTempoBpm);
   const beatCount = normalizeBeat(range.endBeat - range.startBeat);
-  return {
-    ...clip,
-    startBeat: normalizeBeat(range.startBeat),
-    offsetSec: Math.max(0, clip.offsetSec + headShiftSec),
-    durationSec: convertBeatsToSeconds(beatCount, baseTempoBpm),
-  };
+  const slicedClip = cloneClip(clip);
+  slicedClip.startBeat = normalizeBeat(range.startBeat);
+  slicedClip.offsetSec = Math.max(0, clip.offsetSec + headShiftSec);
+  slicedClip.durationSec = convertBeatsToSeconds(beatCount, baseTempoBpm);
+  return slicedClip;
 }

@@ -1,4 +1,5 @@
 import { addAudioFiles, getOtherClips, removeAudioFiles } from './clips';
+import { matchSubset } from './collections';
 import { mergeFields } from './mergeFields';
 import type { AudioFile, Clip, Song, Track } from './model';
 import { updateTrack } from './tracks';
@@ -40,21 +41,19 @@ function pickDifferingFields<T>(
   return fields;
 }
 
-function findDifferingClipIndexes(clips: Clip[], otherClips: Clip[]): number[] {
-  if (clips === otherClips) return [];
-  // Hashing is slow on Hermes, so the common start and end are skipped.
-  let startIndex = 0;
-  let endIndex = clips.length;
-  let otherEndIndex = otherClips.length;
-  while (startIndex < endIndex && clips[startIndex] === otherClips[startIndex]) startIndex++;
-  while (endIndex > startIndex && clips[endIndex - 1] === otherClips[otherEndIndex - 1]) {
-    endIndex--;
-    otherEndIndex--;
-  }
-  const otherClipSet = new Set(otherClips.slice(startIndex, otherEndIndex));
-  const clipIndexes: number[] = [];
-  for (let index = startIndex; index < endIndex; index++) {
-    if (!otherClipSet.has(clips[index])) clipIndexes.push(index);
+/** In stacking order. */
+function findCommonClips(clips: Clip[], otherClips: Clip[]): Clip[] {
+  if (clips === otherClips) return clips;
+  const matches = matchSubset(clips, otherClips);
+  return clips.filter((_clip, index) => matches[index]);
+}
+
+function findDifferingClipIndexes(clips: Clip[], commonClips: Clip[]): number[] {
+  if (clips.length === commonClips.length) return [];
+  const matches = matchSubset(clips, commonClips);
+  const clipIndexes = new Array<number>(clips.length - commonClips.length);
+  for (let index = 0, differingCount = 0; index < clips.length; index++) {
+    if (!matches[index]) clipIndexes[differingCount++] = index;
   }
   return clipIndexes;
 }
@@ -64,8 +63,8 @@ function findDifferingAudioFiles(song: Song, otherSong: Song): AudioFile[] {
   return Object.values(song.audioFiles).filter((file) => !otherSong.audioFiles[file.id]);
 }
 
-function createSnapshot(song: Song, otherSong: Song): SongSnapshot {
-  const clipIndexes = findDifferingClipIndexes(song.clips, otherSong.clips);
+function createSnapshot(song: Song, otherSong: Song, commonClips: Clip[]): SongSnapshot {
+  const clipIndexes = findDifferingClipIndexes(song.clips, commonClips);
   return {
     clips: clipIndexes.map((index) => song.clips[index]),
     clipIndexes,
@@ -89,8 +88,9 @@ function isSnapshotEmpty({ clips, songFields, trackFields }: SongSnapshot): bool
  * Clips are compared by reference, and unchanged ones must keep their relative order.
  */
 export function diffSongs(songBefore: Song, songAfter: Song): SongChange | null {
-  const beforeSnapshot = createSnapshot(songBefore, songAfter);
-  const afterSnapshot = createSnapshot(songAfter, songBefore);
+  const commonClips = findCommonClips(songBefore.clips, songAfter.clips);
+  const beforeSnapshot = createSnapshot(songBefore, songAfter, commonClips);
+  const afterSnapshot = createSnapshot(songAfter, songBefore, commonClips);
   if (isSnapshotEmpty(beforeSnapshot) && isSnapshotEmpty(afterSnapshot)) return null;
   return { beforeSnapshot, afterSnapshot };
 }

@@ -79,8 +79,9 @@ export function getClipsBeatRange(clips: readonly Clip[], baseTempoBpm: number):
   let startBeat = Infinity;
   let endBeat = 0;
   for (const clip of clips) {
-    startBeat = Math.min(startBeat, clip.startBeat);
-    endBeat = Math.max(endBeat, getClipEndBeat(clip, baseTempoBpm));
+    const clipEndBeat = getClipEndBeat(clip, baseTempoBpm);
+    if (clip.startBeat < startBeat) startBeat = clip.startBeat;
+    if (clipEndBeat > endBeat) endBeat = clipEndBeat;
   }
   return { startBeat, endBeat };
 }

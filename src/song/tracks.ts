@@ -7,9 +7,28 @@ export function getTrack(song: Song, trackId: string): Track {
   return track;
 }
 
+// Consecutive clips often share a track, so the next two functions look up only a changed trackId.
+
+/** One array per track of `song`, with those of `clips` that lie on it. */
+export function groupClipsByTrack(song: Song, clips: readonly Clip[]): Clip[][] {
+  const trackIds = song.tracks.map((track) => track.id);
+  const groups = trackIds.map((): Clip[] => []);
+  let trackIndex = 0;
+  for (const clip of clips) {
+    if (clip.trackId !== trackIds[trackIndex]) trackIndex = trackIds.indexOf(clip.trackId);
+    groups[trackIndex].push(clip);
+  }
+  return groups;
+}
+
 /** The tracks that hold at least one of `clips`, top lane first. */
 export function getClipTracks(song: Song, clips: readonly Clip[]): Track[] {
-  const trackIds = new Set(clips.map((clip) => clip.trackId));
+  const trackIds = new Set<string>();
+  let previousTrackId: string | undefined;
+  for (const { trackId } of clips) {
+    if (trackId !== previousTrackId) trackIds.add(trackId);
+    previousTrackId = trackId;
+  }
   return song.tracks.filter((track) => trackIds.has(track.id));
 }
 

@@ -104,3 +104,13 @@ test('with clocks 50 ppm apart and dropped input, an overdub after an hour lands
   const [onsetFrame] = findOnsetFrames(readClipFile(rig, rig.getSong().clips[1]));
   expect(Math.abs(onsetFrame - 33_600)).toBeLessThan(96);
 });
+
+test('a stall of 400 ms directly after an edit leaves no gap', async () => {
+  const { rig, startFrame } = await playTwoTracks();
+  await rig.advance(300);
+  rig.dispatch(addTestClip({ channels: [new Float32Array(10)] }));
+  rig.device.stall(400);
+  await rig.advance(1300);
+  const output = rig.device.output.readSamples(startFrame, 2 * SAMPLE_RATE);
+  expect(measureMaxDifference(output, sampleSignal(playChord, 2))).toBeLessThan(1e-6);
+});

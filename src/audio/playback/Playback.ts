@@ -1,7 +1,8 @@
-import { getTrackClips } from '@/song/clips';
+import { areElementsIdentical } from '@/song/collections';
 import type { Clip, Song } from '@/song/model';
 import type { MetronomeSound } from '@/song/settings';
 import { convertBeatsToFrames, getSongEndBeat } from '@/song/timing';
+import { groupClipsByTrack } from '@/song/tracks';
 
 import type { AudioOutput } from '../device/AudioDevice';
 import type { AudioFileReader } from '../wav/AudioFileReader';
@@ -92,14 +93,9 @@ export class Playback {
     this.clips = song.clips;
     this.songEndBeat = getSongEndBeat(song);
     this.songEndFrame = convertBeatsToFrames(this.songEndBeat, song.baseTempoBpm);
-    this.clipsByTrackIndex = song.tracks.map((track, index) => {
-      const clips = getTrackClips(song, track.id);
+    this.clipsByTrackIndex = groupClipsByTrack(song, song.clips).map((clips, index) => {
       const previousClips = this.clipsByTrackIndex[index];
       return previousClips && areElementsIdentical(previousClips, clips) ? previousClips : clips;
     });
   }
-}
-
-function areElementsIdentical(first: readonly unknown[], second: readonly unknown[]): boolean {
-  return first.length === second.length && first.every((value, index) => value === second[index]);
 }

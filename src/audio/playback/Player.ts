@@ -5,6 +5,10 @@ import { CROSSFADE_FRAME_COUNT, QueueFeed, type QueueSource } from './QueueFeed'
 import type { RateMap } from './RateMap';
 import { getSchedulableFrame, isFrameMissed, roundUpToQuantum } from './scheduling';
 
+const LOOKAHEAD_FRAME_COUNT = convertMillisecondsToFrames(600);
+/** Enough to outlast the screen's update after a command. The next device event fills the rest. */
+const COMMAND_LOOKAHEAD_FRAME_COUNT = convertMillisecondsToFrames(450);
+
 /** A burst of changes is merged instead of being scheduled further ahead than this. */
 const MAX_COMMAND_DELAY_FRAME_COUNT = convertMillisecondsToFrames(15);
 
@@ -54,8 +58,13 @@ export class Player {
     this.feeds.forEach((feed) => this.staleFeeds.add(feed));
   }
 
+  /** Like `pump`, but quicker, because it queues less. */
+  pumpAfterCommand(): void {
+    this.pump(COMMAND_LOOKAHEAD_FRAME_COUNT);
+  }
+
   /** Applies pending changes, replaces queues that ran empty and refills the rest. */
-  pump(): void {
+  pump(lookaheadFrameCount = LOOKAHEAD_FRAME_COUNT): void {
     const { output } = this;
     const renderedFrame = output.getCurrentFrame() + output.getIoBufferFrameCount();
     for (const feed of this.feeds) {
@@ -65,7 +74,7 @@ export class Player {
       this.applyRate();
       this.replaceFeeds();
     }
-    this.fillFeeds();
+    this.fillFeeds(lookaheadFrameCount);
   }
 
   stop(): void {
@@ -81,7 +90,7 @@ export class Player {
     if (this.getCommandFrame() < this.nextRateFrame) return;
 
     // A higher rate drains the queues faster, so they are filled for it first.
-    this.fillFeeds();
+    this.fillFeeds(LOOKAHEAD_FRAME_COUNT);
     const frame = this.getCommandFrame();
     this.rates.addChange(frame, rate);
     this.nextRateFrame = frame + MIN_RATE_INTERVAL_FRAME_COUNT;
@@ -125,10 +134,12 @@ export class Player {
   }
 
   /** One block per queue in turn, so that a slow track cannot starve the others. */
-  private fillFeeds(): void {
+  private fillFeeds(lookaheadFrameCount: number): void {
     const currentFrame = this.output.getCurrentFrame();
     const rate = Math.max(this.targetRate, this.rates.getLastChange().rate);
     let feeds = this.feeds.filter((feed) => !this.staleFeeds.has(feed));
-    while (feeds.length > 0) feeds = feeds.filter((feed) => feed.enqueueBlock(currentFrame, rate));
+    while (feeds.length > 0) {
+      feeds = feeds.filter((feed) => feed.enqueueBlock(currentFrame, lookaheadFrameCount, rate));
+    }
   }
 }

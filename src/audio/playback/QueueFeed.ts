@@ -7,7 +7,6 @@ import type { RateMap } from './RateMap';
 export const CROSSFADE_FRAME_COUNT = 240;
 
 // Durations in output frames.
-const LOOKAHEAD_FRAME_COUNT = convertMillisecondsToFrames(600);
 const MIN_LOOKAHEAD_FRAME_COUNT = convertMillisecondsToFrames(100);
 const BLOCK_FRAME_COUNT = convertMillisecondsToFrames(200);
 const FIRST_BLOCK_FRAME_COUNT = convertMillisecondsToFrames(50);
@@ -71,11 +70,14 @@ export class QueueFeed {
     return this.endFrame <= this.getSourceFrame(frame) + 1;
   }
 
-  /** Queues one block if the lookahead at `playbackRate` is short. Returns whether it did. */
-  enqueueBlock(currentFrame: number, playbackRate: number): boolean {
+  /**
+   * Queues one block if the queue lasts less than `lookaheadFrameCount` output frames at
+   * `playbackRate`. Returns whether it did.
+   */
+  enqueueBlock(currentFrame: number, lookaheadFrameCount: number, playbackRate: number): boolean {
     const rate = this.source.clock === 'stream' ? playbackRate : 1;
     const position = this.getSourceFrame(currentFrame);
-    if (this.endFrame >= position + LOOKAHEAD_FRAME_COUNT * rate) return false;
+    if (this.endFrame >= position + lookaheadFrameCount * rate) return false;
 
     const blockEndFrame = this.endFrame + Math.floor(BLOCK_FRAME_COUNT * rate);
     // Incomplete frames wait for their input, but not until the queue runs empty.

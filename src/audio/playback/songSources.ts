@@ -3,9 +3,10 @@ import type { FrameRange } from '@/song/timing';
 
 import type { PcmBlock } from '../device/AudioDevice';
 import { createSilentBlock } from '../dsp/pcmBlock';
-import { needsFadeOut, planTrack, type TrackPlan } from '../render/planTrack';
+import { needsFadeOut, type TrackPlan } from '../render/planTrack';
 import { applyEdgeFade, EDGE_FADE_FRAME_COUNT, renderTrackBlock } from '../render/renderTrackBlock';
 import type { AudioFileReader } from '../wav/AudioFileReader';
+import { createWindowPlanner } from './createWindowPlanner';
 import type { QueueSource } from './QueueFeed';
 import type { PathSegment, SongPath } from './SongPath';
 
@@ -58,12 +59,11 @@ interface TrackSourceOptions {
 export function createTrackSource(options: TrackSourceOptions): QueueSource {
   const { song, clips, songRange, path, reader } = options;
   const isStereo = clips.some((clip) => song.audioFiles[clip.audioFileId].channels === 2);
-  const plansByRange = new Map<FrameRange, TrackPlan>();
+  const getPlan = createWindowPlanner(song, clips);
 
   function renderSegment({ songFrame, frameCount, loop }: PathSegment): PcmBlock {
     const range = loop ?? songRange;
-    const plan = plansByRange.get(range) ?? planTrack(song, clips, range);
-    plansByRange.set(range, plan);
+    const plan = getPlan(range, songFrame, songFrame + frameCount);
     const block = renderTrackBlock(plan, songFrame, frameCount, reader);
     const endIndex = range.endFrame - songFrame;
     const isNearEnd = endIndex < frameCount + EDGE_FADE_FRAME_COUNT;

@@ -99,7 +99,7 @@ export class PlaybackController {
       recordings: writingRecorders.filter(isOwn).filter(isMonitorable),
       isEndingWithSong: this.isEndingWithSong,
     });
-    player.pump();
+    player.pumpAfterCommand();
   }
 
   pump(): void {

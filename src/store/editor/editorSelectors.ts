@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { canSplitClip } from '@/song/clipEdits';
 import { getClipsByIds } from '@/song/clips';
+import { areElementsIdentical } from '@/song/collections';
 import type { Clip, Song } from '@/song/model';
 
 import { selectSongById } from '../library/librarySelectors';
@@ -29,7 +30,7 @@ export const selectSelectedClips = createSelector(
     (state: RootState) => state.editor.selectedClipIds,
   ],
   (clips, selectedClipIds): Clip[] => (clips ? getClipsByIds({ clips }, selectedClipIds) : []),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: areElementsIdentical } },
 );
 
 /** Null while the transport runs. */
