@@ -17,7 +17,7 @@ export const LoopColumn = memo(function LoopColumn(props: {
   const styles = useStyles();
   const rangeStyle = useRangeStyle(props.viewport, props.loop.shownRange);
   return (
-    <Animated.View style={[styles.column, rangeStyle]}>
+    <Animated.View testID="loop-column" style={[styles.column, rangeStyle]}>
       <View style={[styles.fill, props.loop.state === 'off' ? styles.off : styles.on]} />
     </Animated.View>
   );

@@ -8,29 +8,21 @@ import {
 
 import type { BeatRange } from '@/song/timing';
 
-import { HANDLE_TOUCH_RADIUS } from '../geometry/dimensions';
-import { clampValue } from '../geometry/viewRange';
+import { getRangeFrame } from '../geometry/rangeFrame';
 import type { Viewport } from '../viewport/viewport';
 
-/** An edge that is out of view stops this far outside it, which also hides its handle. */
-const OFFSCREEN_MARGIN = 2 * HANDLE_TOUCH_RADIUS;
-
-function clampToView(x: number, width: number): number {
-  'worklet';
-  return clampValue(x, -OFFSCREEN_MARGIN, width + OFFSCREEN_MARGIN);
-}
-
-/** Returns `left` and `width` of `range` in the view, cut so that the native view stays small. */
+/** Positions a view over `range`. The width is a style of its own, which a scroll leaves alone. */
 export function useRangeStyle(
   viewport: Viewport,
   range: DerivedValue<BeatRange>,
-): AnimatedStyle<ViewStyle> {
-  const { scrollBeat, pointsPerBeat, width } = viewport;
-  const startX = useDerivedValue(() =>
-    clampToView((range.get().startBeat - scrollBeat.get()) * pointsPerBeat.get(), width),
-  );
-  const endX = useDerivedValue(() =>
-    clampToView((range.get().endBeat - scrollBeat.get()) * pointsPerBeat.get(), width),
-  );
-  return useAnimatedStyle(() => ({ left: startX.get(), width: endX.get() - startX.get() }));
+): AnimatedStyle<ViewStyle>[] {
+  const { scrollBeat, pointsPerBeat, width: viewWidth } = viewport;
+  const frame = useDerivedValue(() => {
+    const position = { scrollBeat: scrollBeat.get(), pointsPerBeat: pointsPerBeat.get() };
+    return getRangeFrame(range.get(), position, viewWidth);
+  });
+  const x = useDerivedValue(() => frame.get().x);
+  const positionStyle = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
+  const widthStyle = useAnimatedStyle(() => ({ width: frame.get().width }));
+  return [positionStyle, widthStyle];
 }
