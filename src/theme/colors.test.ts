@@ -1,4 +1,4 @@
-import { applyAlpha, DARK_COLORS, LIGHT_COLORS } from './colors';
+import { applyAlpha, blendColors, DARK_COLORS, LIGHT_COLORS } from './colors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -62,4 +62,8 @@ describe.each([
 
 test('applyAlpha appends two hexadecimal digits', () => {
   expect(applyAlpha('#007AFF', 0.05)).toBe('#007AFF0d');
+});
+
+test('blendColors mixes each channel by alpha', () => {
+  expect(blendColors('#FF0064', '#00FF00', 0.2)).toBe('rgb(204, 51, 80)');
 });

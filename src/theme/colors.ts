@@ -103,3 +103,13 @@ export function applyAlpha(hexColor: string, alpha: number): string {
   const alphaByte = Math.round(alpha * 255);
   return hexColor + alphaByte.toString(16).padStart(2, '0');
 }
+
+/** The opaque color of `hexColor` at `alpha` over `backgroundHexColor`. Both have the form #RRGGBB. */
+export function blendColors(backgroundHexColor: string, hexColor: string, alpha: number): string {
+  const channels = [1, 3, 5].map((offset) => {
+    const background = parseInt(backgroundHexColor.slice(offset, offset + 2), 16);
+    const foreground = parseInt(hexColor.slice(offset, offset + 2), 16);
+    return Math.round(background + (foreground - background) * alpha);
+  });
+  return `rgb(${channels.join(', ')})`;
+}

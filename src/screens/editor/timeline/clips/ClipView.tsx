@@ -30,7 +30,6 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
   const isMissing = peaks === 'missing';
   const details = listClipDetails(clip, { layerIndex, isMissing, isAudible });
   const clipColors = getClipColors(colors, props.laneIndex, { isAudible, isMissing });
-  const isUpperLayer = layerIndex > 0;
 
   return (
     <View
@@ -48,21 +47,12 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
       style={[
         styles.clip,
         { left, top, width, height },
-        {
-          backgroundColor: isUpperLayer ? colors.lanes : clipColors.body,
-          outlineColor: clipColors.edge,
-        },
+        layerIndex > 0
+          ? { backgroundColor: clipColors.opaqueBody, outlineColor: clipColors.stroke }
+          : { backgroundColor: clipColors.body, outlineColor: clipColors.edge },
         props.isDragged && styles.dragged,
       ]}
     >
-      {isUpperLayer && (
-        <View
-          style={[
-            styles.layer,
-            { backgroundColor: clipColors.body, borderColor: clipColors.stroke },
-          ]}
-        />
-      )}
       {isMissing && (
         <View style={[styles.missing, { borderColor: colors.record }]}>
           <Icon name="warning" size={18} color={colors.recordText} />
@@ -102,7 +92,6 @@ const styles = StyleSheet.create({
     outlineOffset: -1,
   },
   dragged: { opacity: 0.35 },
-  layer: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.clip, borderWidth: 1 },
   missing: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
