@@ -39,14 +39,17 @@ export function TitleText({ title, color, width }: TitleTextProps): ReactElement
 
 function StickyTitle(props: ClipTitleProps): ReactElement {
   const { left, width, pointsPerBeat } = props;
-  const { scrollBeat } = props.viewport;
+  const { scrollBeat, isZooming } = props.viewport;
+  // A zoom would move every title on every frame, so they rest at the starts of their clips.
   const offset = useDerivedValue(() =>
-    clampValue(scrollBeat.get() * pointsPerBeat - left, 0, width - MIN_STICKY_TITLE_WIDTH),
+    isZooming.get()
+      ? 0
+      : clampValue(scrollBeat.get() * pointsPerBeat - left, 0, width - MIN_STICKY_TITLE_WIDTH),
   );
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
     <View style={{ width, overflow: 'hidden' }}>
-      <Animated.View style={offsetStyle}>
+      <Animated.View testID="sticky-title" style={offsetStyle}>
         <TitleText title={props.title} color={props.color} width={props.width} />
       </Animated.View>
     </View>

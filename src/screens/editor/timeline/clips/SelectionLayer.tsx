@@ -74,7 +74,7 @@ export const SelectionLayer = memo(function SelectionLayer(
   };
 
   return (
-    <Animated.View aria-hidden style={[styles.layer, moveStyle]}>
+    <Animated.View testID="selection-layer" aria-hidden style={[styles.layer, moveStyle]}>
       <ScrolledLayer viewport={viewport} drawnPointsPerBeat={drawnPointsPerBeat}>
         {selectedClips.map((layered) => (
           <SelectedClipView

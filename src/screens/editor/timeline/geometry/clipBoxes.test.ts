@@ -24,6 +24,14 @@ test('a clip over two neighbors is the second layer', () => {
   expect(getLayerIndexes([0, 4], [4, 8], [0, 8])).toEqual([0, 0, 1]);
 });
 
+test('clips that overlap only their neighbors stay on the second layer', () => {
+  expect(getLayerIndexes([0, 6], [4, 10], [8, 14])).toEqual([0, 1, 1]);
+});
+
+test('a clip keeps its layer when the clip under it is outside the range', () => {
+  expect(getLayerIndexes([36, 40], [30, 38])).toEqual([1]);
+});
+
 test('clips in different lanes do not overlap', () => {
   expect(getLayerIndexes([0, 8, 0], [0, 8, 5])).toEqual([0, 0]);
 });

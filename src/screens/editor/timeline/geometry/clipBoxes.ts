@@ -1,5 +1,5 @@
-import { type Clip, type Song, TRACK_COUNT } from '@/song/model';
-import { type BeatRange, getClipEndBeat } from '@/song/timing';
+import { type Clip, TRACK_COUNT } from '@/song/model';
+import type { BeatRange } from '@/song/timing';
 
 /** Clips that abut within this many beats do not overlap. */
 const OVERLAP_TOLERANCE_BEATS = 1e-3;
@@ -14,24 +14,10 @@ export interface PlacedClip extends ClipBox {
 }
 
 export interface LayeredClip extends PlacedClip {
-  /** 0 for a clip with nothing under it; otherwise one more than the highest clip under it. */
+  /** The greatest number of clips that are under this one at any one beat. */
   layerIndex: number;
   /** Where the first clip over this one starts, or the end of this one. */
   exposedEndBeat: number;
-}
-
-/** Keeps the stacking order of `clips`. */
-export function placeClips(
-  clips: readonly Clip[],
-  song: Pick<Song, 'tracks' | 'baseTempoBpm'>,
-): PlacedClip[] {
-  const laneIndexByTrackId = new Map(song.tracks.map((track) => [track.id, track.index]));
-  return clips.map((clip) => ({
-    clip,
-    laneIndex: laneIndexByTrackId.get(clip.trackId) ?? 0,
-    startBeat: clip.startBeat,
-    endBeat: getClipEndBeat(clip, song.baseTempoBpm),
-  }));
 }
 
 export function doRangesOverlap(first: BeatRange, second: BeatRange): boolean {
@@ -41,21 +27,50 @@ export function doRangesOverlap(first: BeatRange, second: BeatRange): boolean {
   );
 }
 
-/** Returns the clips that overlap `range`, in stacking order, each with its layer. */
+/** The greatest number of `ranges` that overlap at one beat. */
+function getMaxOverlapCount(ranges: readonly BeatRange[]): number {
+  const startBeats = Float64Array.from(ranges, (range) => range.startBeat).sort();
+  const endBeats = Float64Array.from(ranges, (range) => range.endBeat).sort();
+  let endedCount = 0;
+  let maxCount = 0;
+  startBeats.forEach((startBeat, index) => {
+    while (endBeats[endedCount] - OVERLAP_TOLERANCE_BEATS <= startBeat) endedCount++;
+    maxCount = Math.max(maxCount, index + 1 - endedCount);
+  });
+  return maxCount;
+}
+
+/** Returns the clips that overlap `range`, lane by lane in stacking order, each with its layer. */
 export function getLayeredClips(clips: readonly PlacedClip[], range: BeatRange): LayeredClip[] {
-  const clipsByLane: LayeredClip[][] = [];
-  for (const placed of clips) {
-    if (!doRangesOverlap(placed, range)) continue;
-    const laneClips = (clipsByLane[placed.laneIndex] ??= []);
-    let layerIndex = 0;
-    for (const lower of laneClips) {
-      if (!doRangesOverlap(lower, placed)) continue;
-      layerIndex = Math.max(layerIndex, lower.layerIndex + 1);
-      lower.exposedEndBeat = Math.min(lower.exposedEndBeat, placed.startBeat);
-    }
-    laneClips.push({ ...placed, layerIndex, exposedEndBeat: placed.endBeat });
+  const drawnClips = new Set(clips.filter((placed) => doRangesOverlap(placed, range)));
+  // A clip's layer depends on all the clips under it, also on those outside `range`.
+  const extent = { startBeat: Infinity, endBeat: -Infinity };
+  for (const { startBeat, endBeat } of drawnClips) {
+    extent.startBeat = Math.min(extent.startBeat, startBeat);
+    extent.endBeat = Math.max(extent.endBeat, endBeat);
   }
-  return clipsByLane.flat();
+  const clipsByLane: PlacedClip[][] = [];
+  for (const placed of clips) {
+    if (doRangesOverlap(placed, extent)) (clipsByLane[placed.laneIndex] ??= []).push(placed);
+  }
+
+  return clipsByLane.flatMap((laneClips) =>
+    laneClips.flatMap((placed, index) => {
+      if (!drawnClips.has(placed)) return [];
+      const lowerClips = laneClips
+        .slice(0, index)
+        .filter((lower) => doRangesOverlap(lower, placed));
+      const upperStartBeats = laneClips
+        .slice(index + 1)
+        .filter((upper) => drawnClips.has(upper) && doRangesOverlap(upper, placed))
+        .map((upper) => upper.startBeat);
+      return {
+        ...placed,
+        layerIndex: getMaxOverlapCount(lowerClips),
+        exposedEndBeat: Math.min(placed.endBeat, ...upperStartBeats),
+      };
+    }),
+  );
 }
 
 /** For each lane, the ranges of at least `minBeatCount` that none of `clips` overlaps. */

@@ -13,6 +13,7 @@ import {
   getTapSelection,
   type LanePoint,
 } from '../geometry/hitTesting';
+import { selectPlacedClips } from '../selectPlacedClips';
 
 /** What the gestures in the lanes do. Each runs on the JavaScript thread. */
 interface ClipEditing {
@@ -22,26 +23,28 @@ interface ClipEditing {
   applyDrag(drag: ClipDrag): void;
 }
 
-export function useClipEditing(clips: readonly PlacedClip[]): ClipEditing {
+/** Reads the clips from the store, so that an edit does not rebuild the gestures. */
+export function useClipEditing(): ClipEditing {
   const store = useAppStore();
   const services = useServices();
   return useMemo(() => {
     const getSelectedIds = (): string[] => store.getState().editor.selectedClipIds;
+    const getClips = (): PlacedClip[] => selectPlacedClips(store.getState());
     return {
       selectAt: (point, pointsPerBeat) => {
-        const hitIds = findClipIdsAt(clips, point, pointsPerBeat);
+        const hitIds = findClipIdsAt(getClips(), point, pointsPerBeat);
         if (hitIds.length > 0) services.playHaptic('selection');
         store.dispatch(setSelection(getTapSelection(hitIds, getSelectedIds())));
       },
       toggleAt: (point, pointsPerBeat) => {
         services.playHaptic('medium');
-        const hitIds = findClipIdsAt(clips, point, pointsPerBeat);
+        const hitIds = findClipIdsAt(getClips(), point, pointsPerBeat);
         // Selected clips are drawn on top, so that is the one that the user sees there.
         const clipId = hitIds.find((id) => getSelectedIds().includes(id)) ?? hitIds[0];
         if (clipId !== undefined) store.dispatch(toggleClipSelection(clipId));
       },
       selectArea: (from, to) => {
-        store.dispatch(setSelection(findClipIdsInArea(clips, from, to)));
+        store.dispatch(setSelection(findClipIdsInArea(getClips(), from, to)));
       },
       applyDrag: ({ part, deltaBeats, deltaLanes }) => {
         if (deltaBeats === 0 && deltaLanes === 0) return;
@@ -50,5 +53,5 @@ export function useClipEditing(clips: readonly PlacedClip[]): ClipEditing {
         );
       },
     };
-  }, [clips, services, store]);
+  }, [services, store]);
 }

@@ -5,7 +5,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Song } from '@/song/model';
 
-import type { PlacedClip } from '../geometry/clipBoxes';
 import { type ClipDrag, getClipDrag } from '../geometry/dragPreviews';
 import {
   classifyLaneDrag,
@@ -34,12 +33,8 @@ interface LaneGestures {
 }
 
 /** Recognizes every gesture in the lanes. A drag previews in shared values and commits once. */
-export function useLaneGestures(
-  viewport: Viewport,
-  song: Song,
-  clips: readonly PlacedClip[],
-): LaneGestures {
-  const { selectAt, toggleAt, selectArea, applyDrag } = useClipEditing(clips);
+export function useLaneGestures(viewport: Viewport, song: Song): LaneGestures {
+  const { selectAt, toggleAt, selectArea, applyDrag } = useClipEditing();
   const { isSnapEnabled, playSnapHaptic } = useSnapping();
   const selection = useSelectionGeometry(song);
   const origin = useSharedValue<Point>({ x: 0, y: 0 });

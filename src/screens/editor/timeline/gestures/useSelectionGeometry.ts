@@ -6,8 +6,9 @@ import type { Song } from '@/song/model';
 import { selectSelectedClips } from '@/store/editor/editorSelectors';
 import { useAppSelector } from '@/store/hooks';
 
-import { type ClipBox, placeClips } from '../geometry/clipBoxes';
+import type { ClipBox } from '../geometry/clipBoxes';
 import type { SelectionLimits } from '../geometry/dragPreviews';
+import { selectPlacedClips } from '../selectPlacedClips';
 
 interface SelectionGeometry {
   boxes: ClipBox[];
@@ -17,24 +18,28 @@ interface SelectionGeometry {
 /** What the UI thread needs to start and preview a drag of the selection; null without one. */
 export function useSelectionGeometry(song: Song): SharedValue<SelectionGeometry | null> {
   const clips = useAppSelector(selectSelectedClips);
+  const placedClips = useAppSelector(selectPlacedClips);
   const geometry = useSharedValue<SelectionGeometry | null>(null);
   useEffect(() => {
     if (clips.length === 0) {
       geometry.set(null);
       return;
     }
+    const selectedClips = new Set(clips);
     geometry.set({
-      boxes: placeClips(clips, song).map(({ laneIndex, startBeat, endBeat }) => ({
-        laneIndex,
-        startBeat,
-        endBeat,
-      })),
+      boxes: placedClips
+        .filter(({ clip }) => selectedClips.has(clip))
+        .map(({ laneIndex, startBeat, endBeat }) => ({
+          laneIndex,
+          startBeat,
+          endBeat,
+        })),
       limits: {
         move: getMoveLimits(song, clips),
         start: getTrimLimits(song, clips, 'start'),
         end: getTrimLimits(song, clips, 'end'),
       },
     });
-  }, [clips, song, geometry]);
+  }, [clips, placedClips, song, geometry]);
   return geometry;
 }
