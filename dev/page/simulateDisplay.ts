@@ -8,6 +8,12 @@ const INSETS: Record<PreviewOptions['insets'], { top: number; side: number; bott
   tablet: { top: 24, side: 0, bottom: 20 },
 };
 
+/**
+ * Icons are glyphs of a font here; on a phone they keep their size with large text. The rule is
+ * added only then, because a selector on the style attribute slows down every inline style.
+ */
+const ICON_SIZE_RULE = "[style*='MaterialSymbols'] { text-size-adjust: 100%; }";
+
 /** Applies the safe-area insets and the text scale. The rules are in public/preview.css. */
 export function simulateDisplay({ insets, textScale }: PreviewOptions): void {
   const { style } = document.documentElement;
@@ -15,6 +21,11 @@ export function simulateDisplay({ insets, textScale }: PreviewOptions): void {
     style.setProperty(`--inset-${edge}`, `${size}px`);
   }
   style.setProperty('text-size-adjust', `${textScale * 100}%`);
+  if (textScale !== 1) {
+    document.head.append(
+      Object.assign(document.createElement('style'), { textContent: ICON_SIZE_RULE }),
+    );
+  }
   if (insets === 'none') return;
   for (const className of ['status-bar', 'home-indicator']) {
     document.body.append(

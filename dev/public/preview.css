@@ -24,8 +24,27 @@ body {
 }
 
 /* react-native-safe-area-context reads its insets from the padding of this element. */
-body > div[style*='safe-area-inset-top'] {
+body > div:empty:not([id], [class]) {
   padding: var(--inset-top) var(--inset-side) var(--inset-bottom) !important;
+}
+
+/*
+ * A phone moves a transformed view without drawing it again. Chromium does so only for an element
+ * with a transform animation, so the views that move on every frame get one that never starts.
+ */
+[data-testid='scrolled-layer'],
+[data-testid='selection-layer'],
+[data-testid='sticky-title'],
+[data-testid='loop-bar'],
+[data-testid='loop-column'],
+[data-testid='playhead'] {
+  animation: composite 1s 1000000s;
+}
+
+@keyframes composite {
+  to {
+    transform: none;
+  }
 }
 
 .status-bar,
@@ -108,9 +127,4 @@ body > div[style*='safe-area-inset-top'] {
 .device-page a:hover,
 .device-page a[aria-current='true'] {
   background: light-dark(#fff, #48484a);
-}
-
-/* Icons are glyphs of a font here. On a phone they keep their size with large text. */
-[style*='MaterialSymbols'] {
-  text-size-adjust: 100%;
 }
