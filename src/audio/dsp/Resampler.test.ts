@@ -69,6 +69,27 @@ test.each([
   },
 );
 
+test.each([0.26, 0.55, 0.61, 0.67, 0.98, 1.02, 1.49, 2])(
+  'at ratio %d, tones up to half of the lower Nyquist limit have 85 dB SNR',
+  (ratio) => {
+    for (const share of [0.01, 0.1, 0.2, 0.3, 0.4, 0.5]) {
+      const frequencyHz = share * 24_000 * Math.min(1, ratio);
+      expect(measureSnrDb(frequencyHz, 48_000, 48_000 * ratio)).toBeGreaterThan(85);
+    }
+  },
+);
+
+test.each([0.25, 0.5, 2, 3])('at ratio %d, the response to an impulse is symmetric', (ratio) => {
+  const input = new Float32Array(800);
+  input[400] = 1;
+  const output = resample(input, ratio);
+  const centerFrame = 400 * ratio;
+  expect(output[centerFrame]).toBe(measurePeak(output));
+  for (let distance = 1; distance < 60; distance++) {
+    expect(output[centerFrame + distance]).toBeCloseTo(output[centerFrame - distance], 6);
+  }
+});
+
 const ratios = fc.double({ min: 1 / 40, max: 12, noNaN: true });
 
 test('the output does not depend on the size of the input blocks', () => {

@@ -1,5 +1,11 @@
 import type { PcmBlock } from '../device/AudioDevice';
 
+/** Consecutive frames of a mono stream. */
+export interface FrameWindow {
+  samples: Float32Array;
+  startFrame: number;
+}
+
 export function createSilentBlock(channelCount: number, frameCount: number): PcmBlock {
   return channelCount === 1
     ? [new Float32Array(frameCount)]

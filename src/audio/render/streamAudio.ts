@@ -7,6 +7,8 @@ import { Resampler } from '../dsp/Resampler';
 // Costs are counted in multiply-adds of one sample, which take about 20 ns on Hermes.
 const STEP_COST = 80_000;
 const WRITE_COST_PER_SAMPLE = 4;
+const FILTER_COST_PER_LOWER_RATE_SAMPLE = 16;
+const SPLINE_COST_PER_HIGHER_RATE_SAMPLE = 12;
 const MAX_STEP_FRAME_COUNT = 8192;
 
 /** Audio that is read once from start to end. */
@@ -20,6 +22,16 @@ export interface PcmSource {
   getCostPerFrame(startFrame: number, frameCount: number): number;
   /** May return fewer frames. An empty block ends the stream. */
   readFrames(startFrame: number, frameCount: number): PcmBlock | Promise<PcmBlock>;
+}
+
+/** The cost of resampling and writing, per sample of the source. */
+function getOutputCostPerSample(ratio: number): number {
+  if (ratio === 1) return WRITE_COST_PER_SAMPLE;
+  return (
+    Math.min(1, ratio) * FILTER_COST_PER_LOWER_RATE_SAMPLE +
+    Math.max(1, ratio) * SPLINE_COST_PER_HIGHER_RATE_SAMPLE +
+    ratio * WRITE_COST_PER_SAMPLE
+  );
 }
 
 /** The frames that the filter sees before the start and after the end of `source`. */
@@ -43,10 +55,9 @@ export async function streamAudio(
   writeBlock: (block: PcmBlock) => void | Promise<void>,
 ): Promise<void> {
   const resamplers = Array.from({ length: source.channelCount }, () => new Resampler(ratio));
-  const { tapCount } = resamplers[0];
-  const outputCostPerFrame = source.channelCount * ratio * (tapCount + WRITE_COST_PER_SAMPLE);
-  while (resamplers[0].prepareNextKernel()) await job.completeWork(0);
-  const [precedingBlock, followingBlock] = await readMargins(source, tapCount / 2);
+  const { marginFrameCount } = resamplers[0];
+  const outputCostPerFrame = source.channelCount * getOutputCostPerSample(ratio);
+  const [precedingBlock, followingBlock] = await readMargins(source, marginFrameCount);
   resamplers.forEach((resampler, channel) => resampler.prime(precedingBlock[channel]));
 
   async function writeOutput(block: PcmBlock): Promise<void> {
