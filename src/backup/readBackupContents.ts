@@ -1,13 +1,12 @@
 import { DecodeUTF8 } from 'fflate';
-import * as z from 'zod';
 
 import type { Job } from '@/jobs/runJob';
+import { runStepsInJob } from '@/jobs/steps';
 import { UserFacingError } from '@/jobs/UserFacingError';
 import { pruneAudioFiles } from '@/song/clips';
 import type { AudioFile, Song } from '@/song/model';
 import type { FileHandle } from '@/storage/FileStore';
-import { parseDocument } from '@/storage/parseDocument';
-import { songSchema } from '@/storage/songSchema';
+import { parseSong } from '@/storage/songDocument';
 
 import {
   createDamagedBackupError,
@@ -93,19 +92,17 @@ async function readSong(archive: FileHandle, entry: ZipEntry, job: Job): Promise
     await job.completeWork(0);
   }
 
-  // In a large song, parsing and validating each take a whole slice.
-  const document = parseDocument(text, z.unknown());
-  await job.completeWork(0);
+  const document = await runStepsInJob(parseSong(text), job);
   if (document.status === 'newerVersion') {
     throw new UserFacingError(
       'The backup has a newer formatVersion',
       'This backup is from a newer version of Riffspool. Update the app to open it.',
     );
   }
-  // `validate` stops at the first issue, whereas `parse` would collect one per invalid field.
-  if (document.status === 'unreadable' || !z.validate(songSchema, document.content)) {
+  if (document.status === 'unreadable') {
     throw createDamagedBackupError(`Entry "${entry.name}" is not a valid song document`);
   }
+  const song = pruneAudioFiles(document.content);
   await job.completeWork(0);
-  return pruneAudioFiles(document.content);
+  return song;
 }

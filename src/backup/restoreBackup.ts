@@ -2,10 +2,11 @@ import type { RenderContext } from '@/audio/render/RenderContext';
 import { createAudioFile, getFileFrameCount } from '@/audio/wav/storedWav';
 import { WAV_HEADER_BYTE_COUNT } from '@/audio/wav/wavHeader';
 import { type Job, type JobOptions, runJob } from '@/jobs/runJob';
+import { mapChunks, runStepsInJob, type Steps } from '@/jobs/steps';
 import { UserFacingError } from '@/jobs/UserFacingError';
-import { addAudioFiles } from '@/song/clips';
-import { cloneSong } from '@/song/cloneSong';
-import type { AudioFile, Song } from '@/song/model';
+import { addClips } from '@/song/clips';
+import { cloneClipsToSong, cloneSong } from '@/song/cloneSong';
+import type { AudioFile, Clip, Song } from '@/song/model';
 import { deleteAudioFile } from '@/storage/audioFiles';
 import type { FileHandle, FileStore } from '@/storage/FileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
@@ -18,6 +19,7 @@ import { readZipEntry } from './readZipEntry';
 const MAX_EXPANSION_RATIO = 100;
 /** Any archive may expand to this size. */
 const UNRESTRICTED_BYTE_COUNT = 64 * 1024 * 1024;
+const CLIP_COUNT_PER_STEP = 128;
 
 type RestoreContext = Omit<RenderContext, 'codec'>;
 
@@ -70,9 +72,7 @@ async function extractSong(
       await writeAudioFile(documentFiles, newFile, readZipEntry(archive, entry), job);
       await job.completeWork(0);
     }
-    const restoredSong = replaceAudioFiles(song, newFilesByOldId);
-    await job.completeWork(0);
-    return cloneSong(restoredSong, createId, new Date().toISOString());
+    return await runStepsInJob(createRestoredSong(song, newFilesByOldId, createId), job);
   } catch (error) {
     for (const file of newFilesByOldId.values()) deleteAudioFile(documentFiles, file.id);
     throw error;
@@ -121,10 +121,17 @@ function silenceNonFiniteSamples(chunk: Uint8Array<ArrayBuffer>, byteOffset: num
   }
 }
 
-function replaceAudioFiles(song: Song, newFilesByOldId: Map<string, AudioFile>): Song {
-  const clips = song.clips.map((clip) => ({
-    ...clip,
-    audioFileId: newFilesByOldId.get(clip.audioFileId)!.id,
-  }));
-  return addAudioFiles({ ...song, clips, audioFiles: {} }, [...newFilesByOldId.values()]);
+function* createRestoredSong(
+  song: Song,
+  newFilesByOldId: Map<string, AudioFile>,
+  createId: () => string,
+): Steps<Song> {
+  const createdAt = new Date().toISOString();
+  const emptySong = cloneSong({ ...song, clips: [], audioFiles: {} }, createId, createdAt);
+  const chunks = yield* mapChunks(song.clips, CLIP_COUNT_PER_STEP, (clips): Clip[] => {
+    const newClips = cloneClipsToSong(song, clips, emptySong, createId);
+    for (const clip of newClips) clip.audioFileId = newFilesByOldId.get(clip.audioFileId)!.id;
+    return newClips;
+  });
+  return addClips(emptySong, chunks.flat(), [...newFilesByOldId.values()]);
 }

@@ -1,12 +1,13 @@
 import type { RenderContext } from '@/audio/render/RenderContext';
 import { type Job, type JobOptions, runJob } from '@/jobs/runJob';
+import { runStepsInJob } from '@/jobs/steps';
 import { UserFacingError } from '@/jobs/UserFacingError';
 import type { AudioFile, Song } from '@/song/model';
 import { MAX_EXPORT_BYTE_COUNT, prepareExportDirectory } from '@/storage/exportDirectories';
 import { createSafeFileName } from '@/storage/fileNames';
 import type { FileStore } from '@/storage/FileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
-import { serializeDocument } from '@/storage/parseDocument';
+import { serializeClips, serializeSong } from '@/storage/songDocument';
 import { readChunks, ZipWriter } from '@/storage/ZipWriter';
 
 import {
@@ -63,7 +64,7 @@ function assertFitsInZip(audioByteCount: number): void {
 
 /** Returns the number of missing audio files. */
 async function addSong(zip: ZipWriter, files: FileStore, song: Song, job: Job): Promise<number> {
-  const documentText = serializeDocument(song);
+  const documentText = serializeSong(song, await runStepsInJob(serializeClips(song.clips), job));
   job.addWork(documentText.length);
   await job.completeWork(0);
   await copyChunks(zip.addText(SONG_ENTRY_NAME, documentText), job);

@@ -1,4 +1,4 @@
-import { matchSubset } from './collections';
+import { createSet, matchSubset } from './collections';
 import type { AudioFile, Clip, Song } from './model';
 
 /** A clip that plays all of `file` as it is. */
@@ -39,7 +39,7 @@ export function getClipIds(clips: readonly Clip[]): string[] {
 
 /** Each file that `clips` refer to, once. */
 export function getClipAudioFiles(song: Song, clips: readonly Clip[]): AudioFile[] {
-  const audioFileIds = new Set(clips.map((clip) => clip.audioFileId));
+  const audioFileIds = createSet(clips.map((clip) => clip.audioFileId));
   return Array.from(audioFileIds, (audioFileId) => song.audioFiles[audioFileId]);
 }
 

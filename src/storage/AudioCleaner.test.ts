@@ -1,3 +1,5 @@
+import { runStepsNow } from '@/jobs/steps';
+
 import { MemoryFileStore } from '../../dev/fake/MemoryFileStore';
 import { listPaths } from '../../test/support/storedSongs';
 import { AudioCleaner } from './AudioCleaner';
@@ -15,7 +17,7 @@ describe('AudioCleaner', () => {
     files.writeText(getAudioPath('take-0'), 'audio');
     closeFiles = jest.fn(() => listPaths(files));
     const repository = new SongRepository(files);
-    repository.load();
+    runStepsNow(repository.load());
     cleaner = new AudioCleaner(files, repository, closeFiles);
     cleaner.requestScan();
   });

@@ -1,3 +1,5 @@
+import type { Steps } from '@/jobs/steps';
+
 import type { FileStore } from './FileStore';
 import type { ParsedDocument } from './parseDocument';
 
@@ -5,6 +7,8 @@ const GENERATION_FILE_NAME = /^(.+)\.([1-9]\d{0,14})\.json$/;
 
 /** Writes are synchronous, so one name serves all documents. The next write replaces a leftover. */
 const TEMPORARY_FILE_NAME = 'pending.tmp';
+
+type Parser<Content> = (text: string) => Steps<ParsedDocument<Content>>;
 
 interface LoadResult<Content> {
   document: ParsedDocument<Content>;
@@ -29,21 +33,29 @@ export class GenerationStore {
 
   /** Ordered by newest generation, highest first. */
   listIds(): string[] {
-    return [...this.getIndex().keys()].sort(
-      (first, second) => this.getNewestGeneration(second) - this.getNewestGeneration(first),
-    );
+    const documents: { id: string; generation: number }[] = [];
+    this.getIndex().forEach((_generations, id) => {
+      documents.push({ id, generation: this.getNewestGeneration(id) });
+    });
+    return documents
+      .sort((first, second) => second.generation - first.generation)
+      .map(({ id }) => id);
   }
 
   /** Parses generations from the newest down, until one is valid or has a newer format. */
-  load<Content>(id: string, parse: (text: string) => ParsedDocument<Content>): LoadResult<Content> {
+  *load<Content>(id: string, parse: Parser<Content>): Steps<LoadResult<Content>> {
     let hasUnreadableGeneration = false;
     for (const generation of [...this.getGenerations(id)].reverse()) {
-      const document = this.readGeneration(id, generation, parse);
+      const document = yield* this.readGeneration(id, generation, parse);
       if (document.status === 'valid') this.currentGenerationById.set(id, generation);
       if (document.status !== 'unreadable') return { document, hasUnreadableGeneration };
       hasUnreadableGeneration = true;
     }
     return { document: { status: 'unreadable' }, hasUnreadableGeneration };
+  }
+
+  getGenerationCount(id: string): number {
+    return this.getGenerations(id).length;
   }
 
   /** The text of each generation except the one that was loaded or saved last. */
@@ -81,13 +93,13 @@ export class GenerationStore {
     this.currentGenerationById.delete(id);
   }
 
-  private readGeneration<Content>(
+  private *readGeneration<Content>(
     id: string,
     generation: number,
-    parse: (text: string) => ParsedDocument<Content>,
-  ): ParsedDocument<Content> {
+    parse: Parser<Content>,
+  ): Steps<ParsedDocument<Content>> {
     try {
-      return parse(this.files.readText(this.getPath(id, generation)));
+      return yield* parse(this.files.readText(this.getPath(id, generation)));
     } catch {
       return { status: 'unreadable' };
     }
@@ -122,7 +134,8 @@ function indexGenerations(fileNames: string[]): Map<string, number[]> {
   for (const fileName of fileNames) {
     const match = GENERATION_FILE_NAME.exec(fileName);
     if (!match) continue;
-    const generations = [...(generationsById.get(match[1]) ?? []), Number(match[2])];
+    const generations = generationsById.get(match[1]) ?? [];
+    generations.push(Number(match[2]));
     generations.sort((first, second) => first - second);
     generationsById.set(match[1], generations);
   }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { runStepsNow } from '@/jobs/steps';
 import {
   APPEARANCES,
   DEFAULT_SETTINGS,
@@ -50,8 +51,10 @@ export class SettingsRepository {
 
   /** Returns the defaults if there is no valid document. */
   load(): Settings {
-    const { document } = this.documents.load(DOCUMENT_ID, (text) =>
-      parseDocument(text, settingsSchema),
+    const { document } = runStepsNow(
+      this.documents.load(DOCUMENT_ID, function* (text) {
+        return parseDocument(text, settingsSchema);
+      }),
     );
     const settings = document.status === 'valid' ? document.content : DEFAULT_SETTINGS;
     this.savedText = serializeDocument(settings);

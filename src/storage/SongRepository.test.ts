@@ -1,3 +1,5 @@
+import { runStepsNow } from '@/jobs/steps';
+
 import { createFakeServices } from '../../dev/fake/createFakeServices';
 import {
   allowMutations,
@@ -21,7 +23,7 @@ function saveVersions(...names) {
 }
 
 function loadLibrary(files) {
-  return new SongRepository(files).load();
+  return runStepsNow(new SongRepository(files).load());
 }
 
 describe('SongRepository', () => {
@@ -59,8 +61,11 @@ describe('SongRepository', () => {
     }
     const nextRepository = new SongRepository(files);
 
-    expect(nextRepository.load(2).songs).toMatchObject([{ id: '2024' }, { id: '2023' }]);
-    expect(nextRepository.load(2).songs).toMatchObject([{ id: '2022' }]);
+    expect(runStepsNow(nextRepository.load(2)).songs).toMatchObject([
+      { id: '2024' },
+      { id: '2023' },
+    ]);
+    expect(runStepsNow(nextRepository.load(2)).songs).toMatchObject([{ id: '2022' }]);
   });
 
   it('falls back to the previous generation of a truncated document', () => {
@@ -76,7 +81,7 @@ describe('SongRepository', () => {
     const { files, song, getPath } = saveVersions('Old', 'New');
     files.writeText(getPath(2), '');
     const repository = new SongRepository(files);
-    repository.load();
+    runStepsNow(repository.load());
 
     repository.save(song);
     expect(listPaths(files, 'songs/')).toEqual([getPath(1), getPath(3)]);
@@ -127,6 +132,23 @@ describe('SongRepository', () => {
 
     repository.delete(song.id);
     expect(deletedPaths).toEqual([getPath(1), getPath(2)]);
+  });
+
+  it('counts the audio files of a leftover generation as references', () => {
+    const { files, song, repository } = saveVersions('With audio');
+    repository.save({ ...song, clips: [], audioFiles: {} });
+    failMutations(files, ({ operation }) => operation === 'delete');
+    repository.save({ ...song, clips: [], audioFiles: {} });
+    expect(repository.listAudioFileIds(song.id)).toEqual(Object.keys(song.audioFiles));
+  });
+
+  it('has unknown references until the last step of loading', () => {
+    const repository = new SongRepository(saveVersions('Only').files);
+    const steps = repository.load();
+    steps.next();
+    expect(repository.hasUnknownReferences()).toBe(true);
+    runStepsNow(steps);
+    expect(repository.hasUnknownReferences()).toBe(false);
   });
 
   it('counts the audio files of the retained generation as references', () => {

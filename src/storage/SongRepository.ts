@@ -1,10 +1,14 @@
-import type { Song } from '@/song/model';
+import { runStepsNow, type Steps } from '@/jobs/steps';
+import type { Clip, Song } from '@/song/model';
 
 import type { FileStore } from './FileStore';
 import { GenerationStore } from './GenerationStore';
-import { type ParsedDocument, parseDocument, serializeDocument } from './parseDocument';
+import type { ParsedDocument } from './parseDocument';
 import { SONG_DIRECTORY } from './paths';
-import { songSchema } from './songSchema';
+import { parseSong, serializeClips, serializeSong } from './songDocument';
+
+/** Serializing this many clips takes about 3 ms on Hermes. */
+const MAX_UNPREPARED_CLIP_COUNT = 400;
 
 export interface StoredLibrary {
   songs: Song[];
@@ -23,18 +27,21 @@ export class SongRepository {
   private readonly invalidSongIds = new Set<string>();
   /** Per song, the audio files that only a retained generation refers to. Read on demand. */
   private readonly retainedAudioFileIds = new Map<string, string[]>();
+  /** The results of `prepareSave`. They outlast changes that leave a song's clips as they are. */
+  private readonly clipsTexts = new WeakMap<Clip[], string>();
 
   constructor(files: FileStore) {
     this.documents = new GenerationStore(files, SONG_DIRECTORY);
   }
 
   /** Reads the next `maxSongCount` songs, last edited first. Changes no file. */
-  load(maxSongCount = Infinity): StoredLibrary {
+  *load(maxSongCount = Infinity): Steps<StoredLibrary> {
     this.unloadedSongIds ??= this.documents.listIds();
     const library: StoredLibrary = { songs: [], damagedSongs: [], revertedSongs: [] };
-    for (const id of this.unloadedSongIds.splice(0, maxSongCount)) {
-      const { document, hasUnreadableGeneration } = this.documents.load(id, (text) =>
-        parseSong(text, id),
+    for (const id of this.unloadedSongIds.slice(0, maxSongCount)) {
+      yield;
+      const { document, hasUnreadableGeneration } = yield* this.documents.load(id, (text) =>
+        parseSongWithId(text, id),
       );
       if (document.status === 'valid') {
         this.savedSongs.set(id, document.content);
@@ -44,6 +51,7 @@ export class SongRepository {
         library.damagedSongs.push({ id, reason: document.status });
       }
       if (document.status !== 'valid' || hasUnreadableGeneration) this.invalidSongIds.add(id);
+      this.unloadedSongIds.shift();
     }
     return library;
   }
@@ -56,11 +64,27 @@ export class SongRepository {
     return this.savedSongs.get(song.id) === song;
   }
 
+  /** True if `save` would take long without `prepareSave`. */
+  needsPreparation({ clips }: Song): boolean {
+    return clips.length > MAX_UNPREPARED_CLIP_COUNT && !this.clipsTexts.has(clips);
+  }
+
+  /** Does the slow part of `save` ahead of it. Changes no file. */
+  *prepareSave({ clips }: Song): Steps<void> {
+    this.clipsTexts.set(clips, yield* serializeClips(clips));
+  }
+
   save(song: Song): void {
+    const previousSong = this.savedSongs.get(song.id);
+    const text = serializeSong(song, this.clipsTexts.get(song.clips));
     this.retainedAudioFileIds.delete(song.id);
     // With the edit time as generation number, the file names alone give the Song List's order.
-    this.documents.save(song.id, serializeDocument(song), Date.parse(song.updatedAt));
+    this.documents.save(song.id, text, Date.parse(song.updatedAt));
     this.savedSongs.set(song.id, song);
+    // Unless a deletion failed, `previousSong` is the one retained generation and need not be read.
+    if (previousSong && this.documents.getGenerationCount(song.id) === 2) {
+      this.setRetainedSongs(song.id, [previousSong]);
+    }
   }
 
   /** Also deletes a damaged song. Leaves the audio files. */
@@ -101,24 +125,32 @@ export class SongRepository {
   }
 
   private getRetainedAudioFileIds(songId: string): string[] {
-    let ids = this.retainedAudioFileIds.get(songId);
-    if (!ids) {
-      const savedIds = new Set(Object.keys(this.savedSongs.get(songId)?.audioFiles ?? {}));
-      ids = this.documents
-        .readRetainedTexts(songId)
-        .map((text) => parseSong(text, songId))
-        .flatMap((document) =>
-          document.status === 'valid' ? Object.keys(document.content.audioFiles) : [],
-        )
-        .filter((id) => !savedIds.has(id));
-      this.retainedAudioFileIds.set(songId, ids);
-    }
+    return (
+      this.retainedAudioFileIds.get(songId) ??
+      this.setRetainedSongs(songId, this.readRetainedSongs(songId))
+    );
+  }
+
+  private readRetainedSongs(songId: string): Song[] {
+    return this.documents
+      .readRetainedTexts(songId)
+      .map((text) => runStepsNow(parseSongWithId(text, songId)))
+      .flatMap((document) => (document.status === 'valid' ? [document.content] : []));
+  }
+
+  /** Returns the audio files that only `retainedSongs` refer to. */
+  private setRetainedSongs(songId: string, retainedSongs: Song[]): string[] {
+    const savedAudioFiles = this.savedSongs.get(songId)?.audioFiles ?? {};
+    const ids = retainedSongs
+      .flatMap((song) => Object.keys(song.audioFiles))
+      .filter((id) => !Object.hasOwn(savedAudioFiles, id));
+    this.retainedAudioFileIds.set(songId, ids);
     return ids;
   }
 }
 
-function parseSong(text: string, expectedId: string): ParsedDocument<Song> {
-  const document = parseDocument(text, songSchema);
+function* parseSongWithId(text: string, expectedId: string): Steps<ParsedDocument<Song>> {
+  const document = yield* parseSong(text);
   const hasOtherId = document.status === 'valid' && document.content.id !== expectedId;
   return hasOtherId ? { status: 'unreadable' } : document;
 }

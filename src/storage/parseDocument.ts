@@ -2,6 +2,9 @@ import * as z from 'zod';
 
 export const FORMAT_VERSION = 1;
 
+/** `safeParse` collects one issue per invalid field, so a longer text is validated first. */
+const MAX_UNCHECKED_TEXT_LENGTH = 256 * 1024;
+
 export type ParsedDocument<Content> =
   { status: 'valid'; content: Content } | { status: 'unreadable' } | { status: 'newerVersion' };
 
@@ -22,12 +25,18 @@ export function parseDocument<Content>(
   if (!envelope.success) return { status: 'unreadable' };
   if (envelope.data.formatVersion > FORMAT_VERSION) return { status: 'newerVersion' };
 
+  if (
+    text.length > MAX_UNCHECKED_TEXT_LENGTH &&
+    !z.validate(contentSchema, envelope.data.content)
+  ) {
+    return { status: 'unreadable' };
+  }
   const content = contentSchema.safeParse(envelope.data.content);
   return content.success ? { status: 'valid', content: content.data } : { status: 'unreadable' };
 }
 
 /** Returns undefined for text that is not JSON. */
-function parseJson(text: string): unknown {
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
+import { createSet } from '@/song/collections';
 import {
+  type Clip,
   MAX_TEMPO_BPM,
   MAX_TRACK_VOLUME,
   MIN_TEMPO_BPM,
@@ -60,21 +62,23 @@ const audioFileSchema = z.object({
   cyclic: z.boolean(),
 });
 
-function hasUniqueIds(items: readonly { id: string }[]): boolean {
-  return new Set(items.map((item) => item.id)).size === items.length;
-}
-
 function hasValidTracks({ tracks }: Song): boolean {
-  return hasUniqueIds(tracks) && tracks.every((track, index) => track.index === index);
+  const hasUniqueIds = new Set(tracks.map((track) => track.id)).size === tracks.length;
+  return hasUniqueIds && tracks.every((track, index) => track.index === index);
 }
 
-function hasValidClips({ clips, tracks, audioFiles }: Song): boolean {
-  const trackIds = new Set(tracks.map((track) => track.id));
-  const audioFileIds = new Set(Object.keys(audioFiles));
-  return (
-    hasUniqueIds(clips) &&
-    clips.every((clip) => trackIds.has(clip.trackId) && audioFileIds.has(clip.audioFileId))
-  );
+/** The check passes a clip with an id that it has not seen, and a track and a file of the song. */
+export function createClipCheck({ tracks, audioFiles }: Song): (clip: Clip) => boolean {
+  const trackIds = createSet(tracks.map((track) => track.id));
+  const audioFileIds = createSet(Object.keys(audioFiles));
+  const clipIds = new Set<string>();
+  let clipCount = 0;
+  return ({ id, trackId, audioFileId }) =>
+    clipIds.add(id).size === ++clipCount && trackIds.has(trackId) && audioFileIds.has(audioFileId);
+}
+
+function hasValidClips(song: Song): boolean {
+  return song.clips.every(createClipCheck(song));
 }
 
 function hasValidAudioFiles({ audioFiles }: Song): boolean {
@@ -89,6 +93,9 @@ function hasValidLoopRegion({ loopStartBeat, loopEndBeat, baseTempoBpm }: Song):
     convertBeatsToFrames(loopStartBeat, baseTempoBpm)
   );
 }
+
+/** Leaves out what `createClipCheck` checks. */
+export const clipsSchema: z.ZodType<Clip[], Clip[]> = z.compile(z.array(clipSchema));
 
 /** Compiled, because launch validates every clip in the library: 14 times faster on Hermes. */
 export const songSchema: z.ZodType<Song, Song> = z.compile(

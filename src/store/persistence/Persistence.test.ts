@@ -1,3 +1,5 @@
+import { runStepsNow } from '@/jobs/steps';
+import { addClips } from '@/song/clips';
 import { SongRepository } from '@/storage/SongRepository';
 
 import { flushPromises } from '../../../test/support/createStoreRig';
@@ -9,7 +11,9 @@ import {
   relaunch,
 } from '../../../test/support/persistenceRig';
 import { allowMutations, failMutations, listPaths } from '../../../test/support/storedSongs';
+import { moveSelection, selectAllClips } from '../editor/clipThunks';
 import { previewTrackVolume } from '../editor/trackThunks';
+import { commitEdit } from '../history/historyThunks';
 import { createNewSong, deleteSong, renameSong } from '../library/songThunks';
 import { updateSettings } from '../settings/settingsSlice';
 
@@ -30,7 +34,7 @@ afterEach(() => {
 });
 
 function loadSavedSong() {
-  return new SongRepository(files).load().songs[0];
+  return runStepsNow(new SongRepository(files).load()).songs[0];
 }
 
 function recordRenamedPaths() {
@@ -98,6 +102,49 @@ describe('saving', () => {
     rig.dispatch(deleteSong(songId));
     jest.advanceTimersByTime(0);
     expect(listPaths(files, 'songs/')).toEqual([]);
+  });
+});
+
+describe('saving a large song', () => {
+  function moveAllClips() {
+    rig.dispatch(selectAllClips());
+    rig.dispatch(moveSelection(1, 0));
+  }
+
+  beforeEach(async () => {
+    jest.useRealTimers();
+    const [clip] = rig.getSong().clips;
+    const clips = Array.from({ length: 1000 }, (_, index) => ({ ...clip, id: `clip-${index}` }));
+    rig.dispatch(commitEdit(songId, 'paste', (song) => addClips(song, clips)));
+    await flushPersistence(rig);
+  });
+
+  it('writes the whole song', () => {
+    expect(loadSavedSong()).toEqual(rig.getSong());
+  });
+
+  it('includes a change that is made while the save is prepared', async () => {
+    moveAllClips();
+    const flush = flushPersistence(rig);
+    moveAllClips();
+    await flush;
+    expect(loadSavedSong()).toEqual(rig.getSong());
+  });
+
+  it('does not revive a song that is deleted while the save is prepared', async () => {
+    moveAllClips();
+    const flush = flushPersistence(rig);
+    rig.dispatch(deleteSong(songId));
+    await flush;
+    expect(listPaths(files, 'songs/')).toEqual([]);
+  });
+
+  it('writes at once when the app leaves the foreground during the preparation', async () => {
+    moveAllClips();
+    const flush = flushPersistence(rig);
+    rig.system.setForeground(false);
+    expect(loadSavedSong()).toEqual(rig.getSong());
+    await flush;
   });
 });
 

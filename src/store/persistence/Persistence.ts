@@ -1,5 +1,8 @@
 import type { AudioEngine } from '@/audio/AudioEngine';
+import { runJob } from '@/jobs/runJob';
+import { runStepsInJob } from '@/jobs/steps';
 import type { Services } from '@/services/Services';
+import type { Song } from '@/song/model';
 import { AudioCleaner } from '@/storage/AudioCleaner';
 import { SettingsRepository } from '@/storage/SettingsRepository';
 import { SongRepository } from '@/storage/SongRepository';
@@ -28,6 +31,7 @@ export class Persistence {
   private hasUnsavedSettings = false;
   private saveWaiters: { songId: string; resolve: () => void }[] = [];
   private saveTimer: ReturnType<typeof setTimeout> | undefined;
+  private preparation: Promise<void> | null = null;
   private lastSaveTimeMs = -Infinity;
   private isFailing = false;
   private isForeground = true;
@@ -63,14 +67,14 @@ export class Persistence {
   waitUntilSaved(songId: string): Promise<void> {
     return new Promise((resolve) => {
       this.saveWaiters.push({ songId, resolve });
-      this.saveChanges();
+      void this.saveInSlices();
     });
   }
 
-  /** Saves before it returns. Resolves once unreferenced audio is deleted. */
-  flush(): Promise<void> {
-    this.saveChanges();
-    return this.cleanup;
+  /** Saves now. Resolves once that has ended and unreferenced audio is deleted. */
+  async flush(): Promise<void> {
+    await this.saveInSlices();
+    await this.cleanup;
   }
 
   /** Reports a stored file that may have no reference, such as the result of a discarded job. */
@@ -115,11 +119,29 @@ export class Persistence {
       return;
     }
     const delayMs = this.lastSaveTimeMs + MIN_SAVE_INTERVAL_MS - performance.now();
-    this.saveTimer ??= setTimeout(() => this.saveChanges(), Math.max(0, delayMs));
+    this.saveTimer ??= setTimeout(() => void this.saveInSlices(), Math.max(0, delayMs));
+  }
+
+  /** Saves before it returns, unless the app is in the foreground and a song needs preparation. */
+  private async saveInSlices(): Promise<void> {
+    this.trackChanges();
+    const songs = [...this.unsavedSongIds]
+      .map((songId) => this.trackedState.library.songs[songId])
+      .filter((song) => song && this.songRepository.needsPreparation(song));
+    if (this.isForeground && songs.length > 0)
+      await (this.preparation ??= this.prepareSaves(songs));
+    this.saveChanges();
+  }
+
+  private async prepareSaves(songs: Song[]): Promise<void> {
+    await runJob({}, async (job) => {
+      for (const song of songs) await runStepsInJob(this.songRepository.prepareSave(song), job);
+    });
+    this.preparation = null;
   }
 
   private saveChanges(): void {
-    clearTimeout(this.saveTimer);
+    if (this.saveTimer !== undefined) clearTimeout(this.saveTimer);
     this.saveTimer = undefined;
     this.trackChanges();
 

@@ -1,3 +1,4 @@
+import { runStepsNow } from '@/jobs/steps';
 import { prepareExportDirectory } from '@/storage/exportDirectories';
 import { getRecordingDescriptorPath } from '@/storage/paths';
 import { SongRepository } from '@/storage/SongRepository';
@@ -117,7 +118,9 @@ describe('launchApp with a large library', () => {
     app.store.dispatch(deleteSong(songs[1].id));
     await launch;
 
-    const [firstSong, ...otherSongs] = new SongRepository(services.documentFiles).load().songs;
+    const [firstSong, ...otherSongs] = runStepsNow(
+      new SongRepository(services.documentFiles).load(),
+    ).songs;
     expect(firstSong.name).toBe('Renamed');
     expect(otherSongs).toEqual(songs.slice(2));
   });

@@ -1,5 +1,6 @@
 import { listUnsavedRecordingIds } from '@/audio/capture/unsavedRecordings';
 import { runJob } from '@/jobs/runJob';
+import { runStepsInJob } from '@/jobs/steps';
 import type { SongRepository, StoredLibrary } from '@/storage/SongRepository';
 
 import { cleanUpCache } from '../exchange/systemFiles';
@@ -45,28 +46,21 @@ export function launchApp(): AppThunk<Promise<void>> {
   };
 }
 
-/** Reads one song a step, so that frames are painted while slow storage is read. */
-function loadSongs(repository: SongRepository, maxSongCount: number): Promise<StoredLibrary[]> {
-  return runJob({}, async (job) => {
-    const batches: StoredLibrary[] = [];
-    while (repository.hasUnloadedSongs() && batches.length < maxSongCount) {
-      await job.completeWork(0);
-      batches.push(repository.load(1));
-    }
-    return batches;
-  });
+/** Reads in slices, so that frames are painted while slow storage is read. */
+function loadSongs(repository: SongRepository, maxSongCount: number): Promise<StoredLibrary> {
+  return runJob({}, (job) => runStepsInJob(repository.load(maxSongCount), job));
 }
 
-function addToLibrary(batches: StoredLibrary[]): AppThunk {
+function addToLibrary(loaded: StoredLibrary): AppThunk {
   return (dispatch, getState) => {
     const { songs, damagedSongs } = getState().library;
     dispatch(
       setLibrary({
-        songs: [...Object.values(songs), ...batches.flatMap((batch) => batch.songs)],
-        damagedSongs: [...damagedSongs, ...batches.flatMap((batch) => batch.damagedSongs)],
+        songs: [...Object.values(songs), ...loaded.songs],
+        damagedSongs: [...damagedSongs, ...loaded.damagedSongs],
       }),
     );
-    for (const { name } of batches.flatMap((batch) => batch.revertedSongs)) {
+    for (const { name } of loaded.revertedSongs) {
       const message = `The last change to “${name}” couldn’t be read. The version before it was opened.`;
       dispatch(showNotice({ message }));
     }
