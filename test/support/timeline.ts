@@ -5,7 +5,9 @@ import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import Svg from 'react-native-svg';
 
+import { ClipLayer } from '@/screens/editor/timeline/clips/ClipLayer';
 import { MIN_LANE_HEIGHT } from '@/screens/editor/timeline/geometry/dimensions';
 import { REFERENCE_POINTS_PER_BEAT } from '@/screens/editor/timeline/viewport/ScrolledLayer';
 
@@ -105,11 +107,31 @@ export function performAccessibilityAction(app, label, actionName) {
   );
 }
 
-/** The drawn length in points of each waveform bar in the element with `label`, left to right. */
+/** The bars under `element`, in the coordinates of the parent of their SVG. */
+function listBars(element) {
+  return element.findAllByType(Svg).flatMap((svg) => {
+    const { left, top } = StyleSheet.flatten(svg.props.style);
+    const path = within(svg).getByTestId('waveform-bars', { includeHiddenElements: true });
+    return [...path.props.d.matchAll(/M([\d.]+) ([\d.]+)v([\d.]+)/g)].map(([, x, y, length]) => ({
+      x: left + Number(x),
+      y: top + Number(y),
+      length: Number(length),
+    }));
+  });
+}
+
+/** The drawn length in points of each waveform bar of the clip with `label`, left to right. */
 export function getBarHeights(label) {
-  return within(screen.getByLabelText(label))
-    .queryAllByTestId('waveform-bars')
-    .flatMap((path) => [...path.props.d.matchAll(/v([\d.]+)/g)].map((match) => Number(match[1])));
+  const clip = screen.getByLabelText(label);
+  const { left, top, width, height } = StyleSheet.flatten(clip.props.style);
+  // A recording contains its waveform. That of a finished clip is drawn over it, with its lane's.
+  const ownBars = listBars(clip);
+  const laneBars = listBars(screen.UNSAFE_getByType(ClipLayer.type)).filter(
+    ({ x, y }) => x > left && x < left + width && y > top && y < top + height,
+  );
+  return (ownBars.length > 0 ? ownBars : laneBars)
+    .sort((first, second) => first.x - second.x)
+    .map((bar) => bar.length);
 }
 
 /** The beats at which the grid draws bar lines, and those of the fainter lines between them. */

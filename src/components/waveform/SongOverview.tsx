@@ -1,14 +1,14 @@
-import { memo, type ReactElement, useEffect, useReducer } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import type { Clip, Song } from '@/song/model';
-import { useEngine } from '@/store/hooks';
+import type { Song } from '@/song/model';
 import { useTheme } from '@/theme/ThemeContext';
 import { SPACING } from '@/theme/tokens';
 
-import { BAR_PITCH } from './barPath';
+import { BAR_PITCH, createBarPath } from './barPath';
 import { getOverviewLevels, getOverviewRows } from './overviewLevels';
+import { usePeakGetter } from './usePeakGetter';
 import { WaveformBars } from './WaveformBars';
 
 const ROW_HEIGHT = 20;
@@ -27,15 +27,7 @@ export const SongOverview = memo(function SongOverview({
   width,
 }: SongOverviewProps): ReactElement {
   const { colors } = useTheme();
-  const { peaks: peakCache } = useEngine();
-  const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
-  useEffect(() => peakCache.subscribe(renderAgain), [peakCache]);
-
-  const getPeaks = (clip: Clip): Uint8Array | null => {
-    const lookup = peakCache.getPeaks(song.audioFiles[clip.audioFileId]);
-    return typeof lookup === 'string' ? null : lookup;
-  };
-
+  const getPeaks = usePeakGetter(song);
   const barCount = Math.floor(width / BAR_PITCH);
   const rows = getOverviewRows(song);
   const height = rows.length * ROW_PITCH - ROW_GAP;
@@ -47,9 +39,11 @@ export const SongOverview = memo(function SongOverview({
           {rows.map(({ trackIndex, clips }, rowIndex) => (
             <WaveformBars
               key={trackIndex}
-              levels={getOverviewLevels(song, clips, barCount, getPeaks)}
-              top={rowIndex * ROW_PITCH}
-              height={ROW_HEIGHT}
+              path={createBarPath(
+                getOverviewLevels(song, clips, barCount, getPeaks),
+                ROW_HEIGHT,
+                rowIndex * ROW_PITCH,
+              )}
               color={colors.tracks[trackIndex]}
             />
           ))}

@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { BAR_WIDTH, createBarPath } from './barPath';
+import { BAR_WIDTH } from './barPath';
 
 interface WaveformBarsProps {
-  levels: Float32Array;
-  height: number;
-  /** Position in the parent `Svg`. */
-  top?: number;
+  /** One or more results of `createBarPath`. */
+  path: string;
   color: string;
 }
 
-/** One row of bars. Must be rendered inside an `Svg`. */
-export function WaveformBars({ levels, height, top, color }: WaveformBarsProps): ReactElement {
+/** Must be rendered inside an `Svg`. */
+export function WaveformBars({ path, color }: WaveformBarsProps): ReactElement {
   return (
     <Path
       testID="waveform-bars"
-      d={createBarPath(levels, height, top)}
+      d={path}
       fill="none"
       stroke={color}
       strokeWidth={BAR_WIDTH}

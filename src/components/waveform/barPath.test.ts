@@ -12,6 +12,10 @@ test('a row can start below the top of its image', () => {
   expect(createBarPath([1], 30, 24)).toBe('M1.5 25v28');
 });
 
+test('a row can start right of the edge of its image', () => {
+  expect(createBarPath([1], 30, 0, 40)).toBe('M41.5 1v28');
+});
+
 test('silence is a dot on the center line', () => {
   expect(createBarPath([0], 30)).toBe('M1.5 14.75v0.5');
 });

@@ -53,6 +53,12 @@ describe('clips', () => {
     expect(screen.getByText('Track 1 · layer 2')).toBeOnTheScreen();
   });
 
+  test('a silent upper layer hides the waveform under it', async () => {
+    await renderTimeline({ clips: [{}, { startBeat: 2, beatCount: 2, gain: 0 }] });
+    const coveredHeights = getBarHeights('Clip on Track 1, bar 1 beat 3, 2 beats');
+    expect(Math.max(...coveredHeights)).toBe(0.5);
+  });
+
   test('a clip whose audio file is gone is marked', async () => {
     const app = await renderTimeline({ clips: [{}] });
     const { id, clips, audioFiles } = app.getSong();

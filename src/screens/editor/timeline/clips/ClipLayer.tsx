@@ -13,6 +13,7 @@ import type { Viewport } from '../viewport/viewport';
 import { runClipAction } from './clipAccessibility';
 import { getClipProps } from './clipProps';
 import { ClipView } from './ClipView';
+import { LaneWaveform } from './LaneWaveform';
 import { useDraggedPart } from './useDraggedPart';
 
 interface ClipLayerProps {
@@ -24,8 +25,8 @@ interface ClipLayerProps {
   viewport: Viewport;
 }
 
-export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactElement[] {
-  const { song, selectedIds } = props;
+export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactElement {
+  const { song, clips, selectedIds, range, viewport } = props;
   const isDraggingSelection = useDraggedPart(props.clipDrag) !== null;
   const dispatch = useAppDispatch();
   const handleAction = useCallback(
@@ -34,17 +35,34 @@ export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactEl
   );
   const beatsPerBar = getBeatsPerBar(song.timeSignature);
 
-  return props.clips.map((layered) => (
-    <ClipView
-      key={layered.clip.id}
-      {...getClipProps(layered, song, props.range, props.viewport)}
-      accessibleName={describeClip(song.tracks[layered.laneIndex].name, layered, beatsPerBar)}
-      exposedEndX={
-        Math.min(layered.exposedEndBeat, props.range.endBeat) * props.range.pointsPerBeat
-      }
-      isSelected={selectedIds.has(layered.clip.id)}
-      isDragged={isDraggingSelection && selectedIds.has(layered.clip.id)}
-      onAction={handleAction}
-    />
-  ));
+  const isDragged = ({ clip }: LayeredClip): boolean =>
+    isDraggingSelection && selectedIds.has(clip.id);
+
+  return (
+    <>
+      {clips.map((layered) => (
+        <ClipView
+          key={layered.clip.id}
+          {...getClipProps(layered, song, range, viewport)}
+          accessibleName={describeClip(song.tracks[layered.laneIndex].name, layered, beatsPerBar)}
+          exposedEndX={Math.min(layered.exposedEndBeat, range.endBeat) * range.pointsPerBeat}
+          isSelected={selectedIds.has(layered.clip.id)}
+          isDragged={isDragged(layered)}
+          onAction={handleAction}
+        />
+      ))}
+      {song.tracks.map((track) => (
+        <LaneWaveform
+          key={track.id}
+          song={song}
+          track={track}
+          clips={clips.filter(
+            (layered) => layered.laneIndex === track.index && !isDragged(layered),
+          )}
+          range={range}
+          laneHeight={viewport.laneHeight}
+        />
+      ))}
+    </>
+  );
 });

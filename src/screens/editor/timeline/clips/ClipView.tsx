@@ -10,7 +10,6 @@ import { CLIP_ACTIONS, SELECTED_CLIP_ACTIONS } from './clipAccessibility';
 import { getClipColors } from './clipColors';
 import type { ClipProps } from './clipProps';
 import { ClipTitle } from './ClipTitle';
-import { ClipWaveform } from './ClipWaveform';
 import { usePeaks } from './usePeaks';
 
 interface ClipViewProps extends ClipProps {
@@ -18,16 +17,16 @@ interface ClipViewProps extends ClipProps {
   /** The title ends here, because an upper layer would cut it in half. */
   exposedEndX: number;
   isSelected: boolean;
-  /** A dragged clip stays behind as a faint copy until the drag is released. */
+  /** A dragged clip stays behind as a faint outline until the drag is released. */
   isDragged: boolean;
   onAction: (clipId: string, actionName: string) => void;
 }
 
+/** A clip's body and title. `LaneWaveform` draws its waveform. */
 export const ClipView = memo(function ClipView(props: ClipViewProps): ReactElement {
-  const { clip, left, top, width, height, hiddenWidth, layerIndex, isAudible, isSelected } = props;
+  const { clip, left, top, width, height, layerIndex, isAudible, isSelected } = props;
   const { colors } = useTheme();
-  const peaks = usePeaks(props.file);
-  const isMissing = peaks === 'missing';
+  const isMissing = usePeaks(props.file) === 'missing';
   const details = listClipDetails(clip, { layerIndex, isMissing, isAudible });
   const clipColors = getClipColors(colors, props.laneIndex, { isAudible, isMissing });
 
@@ -58,18 +57,6 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
           <Icon name="warning" size={18} color={colors.recordText} />
         </View>
       )}
-      {typeof peaks !== 'string' && (
-        <ClipWaveform
-          peaks={peaks}
-          span={clip}
-          secondsPerPoint={props.secondsPerPoint}
-          clipHeight={height}
-          color={clipColors.stroke}
-          startX={hiddenWidth}
-          endX={hiddenWidth + width}
-          originX={-hiddenWidth}
-        />
-      )}
       <ClipTitle
         title={formatClipTitle(props.trackName, details)}
         color={clipColors.title}
@@ -83,7 +70,7 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
 });
 
 const styles = StyleSheet.create({
-  // Unlike a border, an outline does not shift the waveform.
+  // Unlike a border, an outline does not shift the title.
   clip: {
     position: 'absolute',
     borderRadius: RADIUS.clip,

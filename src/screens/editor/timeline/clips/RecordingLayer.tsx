@@ -14,7 +14,7 @@ import type { DrawnRange } from '../geometry/drawnRange';
 import { useRecordingPreviews } from '../useRecordingPreviews';
 import type { Viewport } from '../viewport/viewport';
 import { ClipTitle } from './ClipTitle';
-import { ClipWaveform } from './ClipWaveform';
+import { Waveform } from './Waveform';
 
 interface RecordingLayerProps {
   song: Song;
@@ -50,15 +50,20 @@ export function RecordingLayer({ song, range, viewport }: RecordingLayerProps): 
         aria-label={`Recording on ${track.name}`}
         style={[styles.clip, frame, { backgroundColor: colors.recordTint }]}
       >
-        <ClipWaveform
-          peaks={preview.peaks}
-          span={span}
+        <Waveform
+          parts={[
+            {
+              peaks: preview.peaks,
+              span,
+              originX: -hiddenWidth,
+              startX: 0,
+              endX: frame.width,
+              top: 0,
+              height: frame.height,
+            },
+          ]}
           secondsPerPoint={convertBeatsToSeconds(1 / pointsPerBeat, song.baseTempoBpm)}
-          clipHeight={frame.height}
           color={colors.record}
-          startX={hiddenWidth}
-          endX={hiddenWidth + frame.width}
-          originX={-hiddenWidth}
         />
         <ClipTitle
           title={formatClipTitle(track.name, [detail])}

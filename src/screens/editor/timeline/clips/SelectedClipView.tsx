@@ -11,8 +11,8 @@ import { CLIP_HEADER_HEIGHT } from '../geometry/dimensions';
 import { getClipColors } from './clipColors';
 import type { ClipProps } from './clipProps';
 import { ClipTitle } from './ClipTitle';
-import { ClipWaveform } from './ClipWaveform';
 import { usePeaks } from './usePeaks';
+import { Waveform } from './Waveform';
 
 const HANDLE_WIDTH = 9;
 /** A narrower clip would be all handles. Its edges can still be dragged. */
@@ -45,15 +45,20 @@ export const SelectedClipView = memo(function SelectedClipView(
       <Animated.View style={[styles.body, props.edgeStyle]}>
         <Animated.View style={[StyleSheet.absoluteFill, props.contentStyle]}>
           {typeof peaks !== 'string' && (
-            <ClipWaveform
-              peaks={peaks}
-              span={clip}
+            <Waveform
+              parts={[
+                {
+                  peaks,
+                  span: clip,
+                  originX: -hiddenWidth,
+                  startX: -props.extraStartWidth,
+                  endX: width + props.extraEndWidth,
+                  top: 0,
+                  height,
+                },
+              ]}
               secondsPerPoint={props.secondsPerPoint}
-              clipHeight={height}
               color={clipColors.stroke}
-              startX={hiddenWidth - props.extraStartWidth}
-              endX={hiddenWidth + width + props.extraEndWidth}
-              originX={-hiddenWidth}
             />
           )}
         </Animated.View>

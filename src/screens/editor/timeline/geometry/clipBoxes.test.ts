@@ -1,4 +1,4 @@
-import { findLaneGaps, getLayeredClips } from './clipBoxes';
+import { findLaneGaps, getExposedRanges, getLayeredClips } from './clipBoxes';
 
 const RANGE = { startBeat: 0, endBeat: 32 };
 
@@ -43,6 +43,19 @@ test('clips outside the range are left out', () => {
 test('a clip is exposed up to the first clip over it', () => {
   const clips = [0, 6, 3].map((startBeat) => ({ startBeat, endBeat: startBeat + 8, laneIndex: 0 }));
   expect(getLayeredClips(clips, RANGE)[0].exposedEndBeat).toBe(3);
+});
+
+describe('getExposedRanges', () => {
+  test('a cover in the middle leaves both ends', () => {
+    expect(getExposedRanges(RANGE, [{ startBeat: 8, endBeat: 12 }])).toEqual([
+      { startBeat: 0, endBeat: 8 },
+      { startBeat: 12, endBeat: 32 },
+    ]);
+  });
+
+  test('a cover of the whole range leaves nothing', () => {
+    expect(getExposedRanges(RANGE, [RANGE])).toEqual([]);
+  });
 });
 
 describe('findLaneGaps', () => {

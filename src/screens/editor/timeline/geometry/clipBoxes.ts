@@ -73,21 +73,28 @@ export function getLayeredClips(clips: readonly PlacedClip[], range: BeatRange):
   );
 }
 
+/** The parts of `range` that none of `covers` overlaps, from the earliest. */
+export function getExposedRanges(range: BeatRange, covers: readonly BeatRange[]): BeatRange[] {
+  const sortedCovers = covers
+    .filter((cover) => doRangesOverlap(cover, range))
+    .sort((first, second) => first.startBeat - second.startBeat);
+  const exposedRanges: BeatRange[] = [];
+  let { startBeat } = range;
+  for (const cover of sortedCovers) {
+    if (cover.startBeat > startBeat) exposedRanges.push({ startBeat, endBeat: cover.startBeat });
+    startBeat = Math.max(startBeat, cover.endBeat);
+  }
+  if (startBeat < range.endBeat) exposedRanges.push({ startBeat, endBeat: range.endBeat });
+  return exposedRanges;
+}
+
 /** For each lane, the ranges of at least `minBeatCount` that none of `clips` overlaps. */
 export function findLaneGaps(clips: readonly ClipBox[], minBeatCount: number): BeatRange[][] {
-  const gapsByLane = Array.from({ length: TRACK_COUNT }, (): BeatRange[] => []);
-  const endBeatByLane = gapsByLane.map(() => -Infinity);
-  for (const { laneIndex, startBeat, endBeat } of [...clips].sort(
-    (first, second) => first.startBeat - second.startBeat,
-  )) {
-    const previousEndBeat = endBeatByLane[laneIndex];
-    if (startBeat - previousEndBeat >= minBeatCount) {
-      gapsByLane[laneIndex].push({ startBeat: previousEndBeat, endBeat: startBeat });
-    }
-    endBeatByLane[laneIndex] = Math.max(previousEndBeat, endBeat);
-  }
-  return gapsByLane.map((gaps, laneIndex) => [
-    ...gaps,
-    { startBeat: endBeatByLane[laneIndex], endBeat: Infinity },
-  ]);
+  const allBeats = { startBeat: -Infinity, endBeat: Infinity };
+  return Array.from({ length: TRACK_COUNT }, (_, laneIndex) =>
+    getExposedRanges(
+      allBeats,
+      clips.filter((box) => box.laneIndex === laneIndex),
+    ).filter((gap) => gap.endBeat - gap.startBeat >= minBeatCount),
+  );
 }
