@@ -1,8 +1,9 @@
 import { useEffect, useMemo } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import { useAppSelector, useEngine } from '@/store/hooks';
+import { useAppStore, useEngine } from '@/store/hooks';
 import { selectEngineStatus } from '@/store/transport/transportSelectors';
+import type { RootState } from '@/store/types';
 
 /** The fields of `PlaybackPosition` and `InputLevel`, readable on the UI thread. */
 export interface Playhead {
@@ -22,17 +23,17 @@ function createChangeSetter<Value>(sharedValue: SharedValue<Value>): (value: Val
   };
 }
 
-/** Copies the engine's position and input level on every display frame, without a React commit. */
+function selectIsChanging(state: RootState): boolean {
+  const status = selectEngineStatus(state);
+  // In the background, iOS runs animation frames without any delay between them.
+  return state.transport.isForeground && (status.mode !== 'idle' || status.isInputOpen);
+}
+
+/** Copies the engine's position and input level on every display frame. Never renders its caller. */
 export function usePlayhead(): Playhead {
   const engine = useEngine();
-  const restingBeat = useAppSelector((state) => selectEngineStatus(state).restingBeat);
-  const isChanging = useAppSelector((state) => {
-    const status = selectEngineStatus(state);
-    // In the background, iOS runs animation frames without any delay between them.
-    return state.transport.isForeground && (status.mode !== 'idle' || status.isInputOpen);
-  });
-
-  const beat = useSharedValue(restingBeat);
+  const store = useAppStore();
+  const beat = useSharedValue(selectEngineStatus(store.getState()).restingBeat);
   const countInBeat = useSharedValue(0);
   const loopProgress = useSharedValue<number | null>(null);
   const inputPeak = useSharedValue(0);
@@ -44,7 +45,7 @@ export function usePlayhead(): Playhead {
     const setLoopProgress = createChangeSetter(loopProgress);
     const setInputPeak = createChangeSetter(inputPeak);
     const setIsClipping = createChangeSetter(isClipping);
-    let frameId = 0;
+    let frameId: number | null = null;
     function copyEngineValues(): void {
       const position = engine.getPosition();
       const level = engine.getInputLevel();
@@ -53,12 +54,18 @@ export function usePlayhead(): Playhead {
       setLoopProgress(position.loopProgress);
       setInputPeak(level.peak);
       setIsClipping(level.isClipping);
-      if (isChanging) frameId = requestAnimationFrame(copyEngineValues);
+      frameId = selectIsChanging(store.getState()) ? requestAnimationFrame(copyEngineValues) : null;
     }
     copyEngineValues();
-    return () => cancelAnimationFrame(frameId);
-    // `restingBeat` repeats the copy after a seek while no frame loop runs.
-  }, [engine, isChanging, restingBeat, beat, countInBeat, loopProgress, inputPeak, isClipping]);
+    // While no frame loop runs, a change of the store may be a seek or the start of playback.
+    const unsubscribe = store.subscribe(() => {
+      if (frameId === null) copyEngineValues();
+    });
+    return () => {
+      unsubscribe();
+      if (frameId !== null) cancelAnimationFrame(frameId);
+    };
+  }, [engine, store, beat, countInBeat, loopProgress, inputPeak, isClipping]);
 
   return useMemo(
     () => ({ beat, countInBeat, loopProgress, inputPeak, isClipping }),
