@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -66,9 +66,10 @@ export function SongListScreen(): ReactElement {
   }, [dispatch, pathname]);
 
   // A song that was just edited, duplicated or imported is the first one.
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [newestSongId]);
+  const scrollToTop = useEffectEvent(() => {
+    if (isScrolled) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => scrollToTop(), [newestSongId]);
 
   const openMenu = useCallback((songId: string) => {
     Keyboard.dismiss();
