@@ -1,49 +1,21 @@
-// The interpreter's time goes into typed-array accesses, so several sources share one pass over
-// the output. In a group that is not full, the first source stands in for the rest at gain 0.
+import { MAX_GROUP_SIZE, mixGroup, type MixSource } from './mixGroup';
 
-export interface MixSource {
-  samples: Float32Array;
-  gain: number;
-}
-
-const MAX_GROUP_SIZE = 8;
-
-function scaleSource(output: Float32Array, { samples, gain }: MixSource): void {
-  const frameCount = output.length;
-  if (gain === 1) output.set(samples);
-  else for (let i = 0; i < frameCount; i++) output[i] = samples[i] * gain;
-}
-
-function sumUpToFour(output: Float32Array, group: MixSource[]): void {
-  const [a, b, c = a, d = a] = group.map((source) => source.samples);
-  const [gainA, gainB, gainC = 0, gainD = 0] = group.map((source) => source.gain);
-  const frameCount = output.length;
-  for (let i = 0; i < frameCount; i++) {
-    output[i] = a[i] * gainA + b[i] * gainB + c[i] * gainC + d[i] * gainD;
+/** At most `MAX_GROUP_SIZE` sources with the same sum as `sources`. */
+export function reduceToGroup(sources: MixSource[]): MixSource[] {
+  if (sources.length <= MAX_GROUP_SIZE) return sources;
+  const partialSum = { samples: new Float32Array(sources[0].samples.length), gain: 1 };
+  let group = sources;
+  while (group.length > MAX_GROUP_SIZE) {
+    mixGroup(partialSum.samples, 1, group.slice(0, MAX_GROUP_SIZE));
+    group = [partialSum, ...group.slice(MAX_GROUP_SIZE)];
   }
+  return group;
 }
 
-function sumUpToEight(output: Float32Array, group: MixSource[]): void {
-  const [a, b, c, d, e, f = a, g = a, h = a] = group.map((source) => source.samples);
-  const gains = group.map((source) => source.gain);
-  const [gainA, gainB, gainC, gainD, gainE, gainF = 0, gainG = 0, gainH = 0] = gains;
-  const frameCount = output.length;
-  for (let i = 0; i < frameCount; i++) {
-    const firstHalf = a[i] * gainA + b[i] * gainB + c[i] * gainC + d[i] * gainD;
-    output[i] = firstHalf + e[i] * gainE + f[i] * gainF + g[i] * gainG + h[i] * gainH;
-  }
-}
-
-/** Returns the sum of `sources` in a new array. A single source at gain 1 is only copied. */
+/** Returns the sum of `sources`. A single source at gain 1 is returned itself, not a copy. */
 export function mixSources(sources: MixSource[], frameCount: number): Float32Array {
+  if (sources.length === 1 && sources[0].gain === 1) return sources[0].samples;
   const output = new Float32Array(frameCount);
-  for (let index = 0; index < sources.length;) {
-    // The sum so far is the first source of each further group.
-    const group: MixSource[] = index === 0 ? [] : [{ samples: output, gain: 1 }];
-    while (group.length < MAX_GROUP_SIZE && index < sources.length) group.push(sources[index++]);
-    if (group.length > 4) sumUpToEight(output, group);
-    else if (group.length > 1) sumUpToFour(output, group);
-    else scaleSource(output, group[0]);
-  }
+  if (sources.length > 0) mixGroup(output, 1, reduceToGroup(sources));
   return output;
 }

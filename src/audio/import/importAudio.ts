@@ -3,6 +3,7 @@ import { UserFacingError } from '@/jobs/UserFacingError';
 import type { AudioFile } from '@/song/model';
 import { SAMPLE_RATE } from '@/song/timing';
 
+import { convertBlockToSpans } from '../dsp/mixSpans';
 import type { RenderContext } from '../render/RenderContext';
 import { storeAudio } from '../render/storeAudio';
 import type { PcmSource } from '../render/streamAudio';
@@ -89,7 +90,7 @@ function createImportSource(stream: ImportStream): PcmSource {
       // The duration in a compressed file's header can be wrong or absent.
       assertWithinDurationLimit(endFrame / sampleRate);
       sanitizeSamples(samples);
-      return downmix(samples);
+      return convertBlockToSpans(downmix(samples));
     },
   };
 }

@@ -2,7 +2,7 @@ import { SAMPLE_RATE } from '@/song/timing';
 
 import type { AudioFileReader } from '../wav/AudioFileReader';
 import { findOverlappingClips, type TrackPlan } from './planTrack';
-import { narrowPlan, renderTrackBlock } from './renderTrackBlock';
+import { narrowPlan, readTrackSpans } from './renderTrackBlock';
 import type { PcmSource } from './streamAudio';
 
 /** Summing a mono clip is one multiply-add. A stereo clip has two and is deinterleaved first. */
@@ -41,7 +41,7 @@ export function createPlanSource(plan: TrackPlan, reader: AudioFileReader): PcmS
     readFrames(startFrame, maxFrameCount) {
       const timelineFrame = range.startFrame + startFrame;
       const frameCount = Math.min(maxFrameCount, rangeFrameCount - startFrame);
-      return renderTrackBlock(
+      return readTrackSpans(
         getWindowPlan(timelineFrame, frameCount),
         timelineFrame,
         frameCount,

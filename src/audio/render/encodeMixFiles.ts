@@ -1,6 +1,6 @@
 import type { Job } from '@/jobs/runJob';
 
-import { quantizeBlock } from '../dsp/quantizeBlock';
+import { quantizeSpans } from '../dsp/quantizeSpans';
 import { MIX_FORMATS, type MixFormat } from './mixFormats';
 import type { RenderContext } from './RenderContext';
 import { type PcmSource, streamAudio } from './streamAudio';
@@ -33,8 +33,8 @@ export async function encodeMixFiles(
       context.cacheFiles.delete(cachePath);
       const encoder = await MIX_FORMATS[format].openEncoder(context, cachePath);
       try {
-        await streamAudio(job, source, ratio, async (block) => {
-          const { samples, overloadPeak } = quantizeBlock(block, gain);
+        await streamAudio(job, source, ratio, async (spans) => {
+          const { samples, overloadPeak } = quantizeSpans(spans, gain);
           if (peak <= 1 && overloadPeak > 1) job.addWork(passFrameCount);
           peak = Math.max(peak, overloadPeak);
           if (peak <= 1) await encoder.writeFrames(samples);

@@ -1,6 +1,6 @@
 import type { Job, JobOptions } from '@/jobs/runJob';
 import { UserFacingError } from '@/jobs/UserFacingError';
-import { getClipsByIds, getTrackClips } from '@/song/clips';
+import { cloneClip, getClipsByIds } from '@/song/clips';
 import { getTrackGain } from '@/song/mixing';
 import type { Clip, Song, Track } from '@/song/model';
 import {
@@ -10,6 +10,7 @@ import {
   getClipsBeatRange,
   getSongEndBeat,
 } from '@/song/timing';
+import { groupClipsByTrack } from '@/song/tracks';
 import { MAX_EXPORT_BYTE_COUNT, prepareExportDirectory } from '@/storage/exportDirectories';
 import { createSafeFileName } from '@/storage/fileNames';
 import type { FileStore } from '@/storage/FileStore';
@@ -69,18 +70,21 @@ async function extractScopeSong(job: Job, scope: MixScope): Promise<Song> {
   if (startBeat === 0) return { ...scope.song, clips };
   const movedClips: Clip[] = [];
   for (const clip of clips) {
-    movedClips.push({ ...clip, startBeat: clip.startBeat - startBeat });
+    const movedClip = cloneClip(clip);
+    movedClip.startBeat -= startBeat;
+    movedClips.push(movedClip);
     await job.completeWork(0);
   }
   return { ...scope.song, clips: movedClips };
 }
 
 function listStems(song: Song): MixPart[] {
+  const clipsByTrack = groupClipsByTrack(song, song.clips);
   return song.tracks
-    .map((track) => ({
+    .map((track, index) => ({
       // The number keeps the stems in order, and apart when their tracks have the same name.
       name: `${track.index + 1} ${track.name}`,
-      clips: getTrackClips(song, track.id),
+      clips: clipsByTrack[index],
     }))
     .filter((part) => part.clips.length > 0);
 }

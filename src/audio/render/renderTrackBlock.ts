@@ -1,8 +1,9 @@
 import type { AudioFile } from '@/song/model';
 
 import type { PcmBlock } from '../device/AudioDevice';
-import { type MixSource, mixSources } from '../dsp/mixSources';
-import { createSilentBlock } from '../dsp/pcmBlock';
+import type { MixSource } from '../dsp/mixGroup';
+import { mixSources } from '../dsp/mixSources';
+import { type MixSpan, mixSpans } from '../dsp/mixSpans';
 import type { AudioFileReader } from '../wav/AudioFileReader';
 import { getFileFrameCount } from '../wav/storedWav';
 import {
@@ -72,14 +73,14 @@ function readClipFrames(
   return block;
 }
 
-/** Sums `clips`, each of which covers all of the frames. */
-function renderSpan(
+/** Reads `clips`, each of which covers all of the frames. */
+function readSpan(
   plan: TrackPlan,
   clips: PlannedClip[],
   startFrame: number,
   frameCount: number,
   reader: AudioFileReader,
-): PcmBlock {
+): MixSpan {
   const monoSources: MixSource[] = [];
   const stereoSources: MixSource[][] = [[], []];
   for (const planned of clips) {
@@ -88,10 +89,14 @@ function renderSpan(
     if (block.length === 1) monoSources.push({ samples: block[0], gain });
     else block.forEach((samples, channel) => stereoSources[channel].push({ samples, gain }));
   }
-  const monoSum = mixSources(monoSources, frameCount);
-  if (plan.channelCount === 1) return [monoSum];
-  const centerSources = monoSources.length > 0 ? [{ samples: monoSum, gain: 1 }] : [];
-  return stereoSources.map((sources) => mixSources([...centerSources, ...sources], frameCount));
+  if (plan.channelCount === 1) return { frameCount, sourcesByChannel: [monoSources] };
+  if (monoSources.length > 0) {
+    const monoSum = mixSources(monoSources, frameCount);
+    // Each channel has an array of its own, because the mixed block can take it over.
+    stereoSources[0].unshift({ samples: monoSum, gain: 1 });
+    stereoSources[1].unshift({ samples: monoSum.slice(), gain: 1 });
+  }
+  return { frameCount, sourcesByChannel: stereoSources };
 }
 
 /** The first start or end of a clip after `frame`, or `endFrame` if that comes first. */
@@ -120,6 +125,27 @@ export function narrowPlan(plan: TrackPlan, startFrame: number, endFrame: number
   return { ...plan, clips };
 }
 
+/** The sources of the frames that `renderTrackBlock` renders, divided at the clips' edges. */
+export function readTrackSpans(
+  plan: TrackPlan,
+  startFrame: number,
+  frameCount: number,
+  reader: AudioFileReader,
+): MixSpan[] {
+  const endFrame = startFrame + frameCount;
+  const nearbyPlan = narrowPlan(plan, startFrame, endFrame);
+  const clips = findOverlappingClips(nearbyPlan.clips, startFrame, endFrame);
+  const spans: MixSpan[] = [];
+  let frame = startFrame;
+  do {
+    const edgeFrame = findNextEdgeFrame(clips, frame, endFrame);
+    const spanClips = findOverlappingClips(clips, frame, edgeFrame);
+    spans.push(readSpan(nearbyPlan, spanClips, frame, edgeFrame - frame, reader));
+    frame = edgeFrame;
+  } while (frame < endFrame);
+  return spans;
+}
+
 /**
  * Renders timeline frames at the natural rate into new arrays. Frames outside the plan's range are
  * silent, and the samples do not depend on how a range is divided into blocks.
@@ -130,25 +156,5 @@ export function renderTrackBlock(
   frameCount: number,
   reader: AudioFileReader,
 ): PcmBlock {
-  const endFrame = startFrame + frameCount;
-  const nearbyPlan = narrowPlan(plan, startFrame, endFrame);
-  const clips = findOverlappingClips(nearbyPlan.clips, startFrame, endFrame);
-  let output: PcmBlock | undefined;
-  let spanStartFrame = startFrame;
-  do {
-    const spanEndFrame = findNextEdgeFrame(clips, spanStartFrame, endFrame);
-    const spanClips = findOverlappingClips(clips, spanStartFrame, spanEndFrame);
-    const span = renderSpan(
-      nearbyPlan,
-      spanClips,
-      spanStartFrame,
-      spanEndFrame - spanStartFrame,
-      reader,
-    );
-    if (span[0].length === frameCount) return span;
-    output ??= createSilentBlock(plan.channelCount, frameCount);
-    output.forEach((samples, channel) => samples.set(span[channel], spanStartFrame - startFrame));
-    spanStartFrame = spanEndFrame;
-  } while (spanStartFrame < endFrame);
-  return output;
+  return mixSpans(readTrackSpans(plan, startFrame, frameCount, reader));
 }

@@ -1,6 +1,7 @@
 import type { JobOptions } from '@/jobs/runJob';
 import type { AudioFile } from '@/song/model';
 
+import { convertBlockToSpans } from '../dsp/mixSpans';
 import { runReadingJob } from '../wav/runReadingJob';
 import { getFileFrameCount } from '../wav/storedWav';
 import type { RenderContext } from './RenderContext';
@@ -22,7 +23,9 @@ export function resampleAudioFile(
       isCyclic: file.cyclic,
       getCostPerFrame: () => file.channels,
       readFrames: (startFrame, frameCount) =>
-        reader.readFrames(file, startFrame, Math.min(frameCount, fileFrameCount - startFrame)),
+        convertBlockToSpans(
+          reader.readFrames(file, startFrame, Math.min(frameCount, fileFrameCount - startFrame)),
+        ),
     };
     // A loop only closes if its period becomes a whole number of frames.
     const outputFrameCount = Math.max(1, Math.round(fileFrameCount * ratio));

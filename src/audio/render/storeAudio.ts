@@ -5,6 +5,7 @@ import type { FileStore } from '@/storage/FileStore';
 import { assertFreeSpace } from '@/storage/freeSpace';
 import { getAudioPath } from '@/storage/paths';
 
+import { mixSpans } from '../dsp/mixSpans';
 import { PeakBuilder, savePeaks } from '../peaks/peaks';
 import { createAudioFile, getStoredByteCount, StoredWavWriter } from '../wav/storedWav';
 import type { RenderContext } from './RenderContext';
@@ -22,7 +23,8 @@ async function writeAudioAndPeaks(
   const writer = new StoredWavWriter(files, getAudioPath(id), source.channelCount);
   let frameCount = 0;
   try {
-    await streamAudio(job, source, ratio, (block) => {
+    await streamAudio(job, source, ratio, (spans) => {
+      const block = mixSpans(spans);
       writer.writeFrames(frameCount, block);
       peakBuilder.add(frameCount, block);
       frameCount += block[0].length;

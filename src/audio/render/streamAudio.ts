@@ -1,6 +1,7 @@
 import type { Job } from '@/jobs/runJob';
 
 import type { PcmBlock } from '../device/AudioDevice';
+import { convertBlockToSpans, countSpanFrames, type MixSpan, mixSpans } from '../dsp/mixSpans';
 import { createSilentBlock } from '../dsp/pcmBlock';
 import { Resampler } from '../dsp/Resampler';
 
@@ -20,8 +21,8 @@ export interface PcmSource {
   isCyclic: boolean;
   /** The cost of reading one frame, at most, within the given frames. */
   getCostPerFrame(startFrame: number, frameCount: number): number;
-  /** May return fewer frames. An empty block ends the stream. */
-  readFrames(startFrame: number, frameCount: number): PcmBlock | Promise<PcmBlock>;
+  /** May return fewer frames. A span of 0 frames ends the stream. */
+  readFrames(startFrame: number, frameCount: number): MixSpan[] | Promise<MixSpan[]>;
 }
 
 /** The cost of resampling and writing, per sample of the source. */
@@ -40,19 +41,19 @@ async function readMargins(source: PcmSource, frameCount: number): Promise<[PcmB
     const silence = createSilentBlock(source.channelCount, frameCount);
     return [silence, silence];
   }
-  const precedingBlock = await source.readFrames(source.frameCount - frameCount, frameCount);
-  return [precedingBlock, await source.readFrames(0, frameCount)];
+  const precedingSpans = await source.readFrames(source.frameCount - frameCount, frameCount);
+  return [mixSpans(precedingSpans), mixSpans(await source.readFrames(0, frameCount))];
 }
 
 /**
- * Passes `source`, resampled by `ratio`, to `writeBlock` in steps of bounded duration and memory.
+ * Passes `source`, resampled by `ratio`, to `writeSpans` in steps of bounded duration and memory.
  * Completes one unit of the job's work per source frame.
  */
 export async function streamAudio(
   job: Job,
   source: PcmSource,
   ratio: number,
-  writeBlock: (block: PcmBlock) => void | Promise<void>,
+  writeSpans: (spans: MixSpan[]) => void | Promise<void>,
 ): Promise<void> {
   const resamplers = Array.from({ length: source.channelCount }, () => new Resampler(ratio));
   const { marginFrameCount } = resamplers[0];
@@ -60,20 +61,28 @@ export async function streamAudio(
   const [precedingBlock, followingBlock] = await readMargins(source, marginFrameCount);
   resamplers.forEach((resampler, channel) => resampler.prime(precedingBlock[channel]));
 
-  async function writeOutput(block: PcmBlock): Promise<void> {
-    if (block[0].length > 0) await writeBlock(block);
+  async function writeOutput(spans: MixSpan[]): Promise<void> {
+    if (countSpanFrames(spans) > 0) await writeSpans(spans);
+  }
+
+  function resampleSpans(spans: MixSpan[]): MixSpan[] {
+    if (ratio === 1) return spans;
+    const block = mixSpans(spans).map((samples, channel) => resamplers[channel].process(samples));
+    return convertBlockToSpans(block);
   }
 
   for (let frame = 0; ;) {
     const costPerFrame = source.getCostPerFrame(frame, MAX_STEP_FRAME_COUNT) + outputCostPerFrame;
     const stepFrameCount = Math.min(MAX_STEP_FRAME_COUNT, Math.ceil(STEP_COST / costPerFrame));
-    const block = await source.readFrames(frame, stepFrameCount);
-    if (block[0].length === 0) break;
-    frame += block[0].length;
-    await writeOutput(resamplers.map((resampler, channel) => resampler.process(block[channel])));
-    await job.completeWork(block[0].length);
+    const spans = await source.readFrames(frame, stepFrameCount);
+    const frameCount = countSpanFrames(spans);
+    if (frameCount === 0) break;
+    frame += frameCount;
+    await writeOutput(resampleSpans(spans));
+    await job.completeWork(frameCount);
   }
-  await writeOutput(
-    resamplers.map((resampler, channel) => resampler.flush(followingBlock[channel])),
+  const lastBlock = resamplers.map((resampler, channel) =>
+    resampler.flush(followingBlock[channel]),
   );
+  await writeOutput(convertBlockToSpans(lastBlock));
 }
