@@ -25,14 +25,18 @@ export function parseDocument<Content>(
   if (!envelope.success) return { status: 'unreadable' };
   if (envelope.data.formatVersion > FORMAT_VERSION) return { status: 'newerVersion' };
 
-  if (
-    text.length > MAX_UNCHECKED_TEXT_LENGTH &&
-    !z.validate(contentSchema, envelope.data.content)
-  ) {
-    return { status: 'unreadable' };
-  }
-  const content = contentSchema.safeParse(envelope.data.content);
-  return content.success ? { status: 'valid', content: content.data } : { status: 'unreadable' };
+  const content = parseValue(envelope.data.content, contentSchema, text.length);
+  return content === undefined ? { status: 'unreadable' } : { status: 'valid', content };
+}
+
+/** Returns undefined if `value`, which comes from a text of `textLength`, fails `schema`. */
+export function parseValue<Content>(
+  value: unknown,
+  schema: z.ZodType<Content>,
+  textLength: number,
+): Content | undefined {
+  if (textLength > MAX_UNCHECKED_TEXT_LENGTH && !z.validate(schema, value)) return undefined;
+  return schema.safeParse(value).data;
 }
 
 /** Returns undefined for text that is not JSON. */

@@ -1,13 +1,16 @@
 // A song as a document. On Hermes, one JSON call for 2,000 clips takes a whole display frame, so
 // the clips are converted in chunks. The text is the same as that of `serializeDocument`.
 
-import * as z from 'zod';
-
 import { mapChunks, runStepsNow, type Steps } from '@/jobs/steps';
-import { cloneClip } from '@/song/clips';
 import type { Clip, Song } from '@/song/model';
 
-import { type ParsedDocument, parseDocument, parseJson, serializeDocument } from './parseDocument';
+import {
+  type ParsedDocument,
+  parseDocument,
+  parseJson,
+  parseValue,
+  serializeDocument,
+} from './parseDocument';
 import { clipsSchema, createClipCheck, songSchema } from './songSchema';
 
 /** Each takes about 1 ms. */
@@ -52,9 +55,10 @@ function* parseSongInChunks(text: string): Steps<Song | null> {
     yield;
     const commaIndex = text.indexOf('},{', index + CHUNK_TEXT_LENGTH) + 1;
     const chunkEndIndex = commaIndex > 0 && commaIndex < endIndex ? commaIndex : endIndex;
-    const clips = parseJson(`[${text.slice(index, chunkEndIndex)}]`);
-    if (!z.validate(clipsSchema, clips) || !clips.every(checkClip)) return null;
-    for (const clip of clips) song.clips.push(cloneClip(clip));
+    const chunkText = `[${text.slice(index, chunkEndIndex)}]`;
+    const clips = parseValue(parseJson(chunkText), clipsSchema, chunkText.length);
+    if (!clips?.every(checkClip)) return null;
+    song.clips = song.clips.concat(clips);
     index = chunkEndIndex + 1;
   }
   return song;

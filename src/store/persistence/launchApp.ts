@@ -10,8 +10,8 @@ import { updateSettings } from '../settings/settingsSlice';
 import { recoverRecording } from '../transport/recoverRecordings';
 import type { AppThunk } from '../types';
 
-/** More rows than any screen shows. */
-const FIRST_SONG_COUNT = 24;
+/** The rows that a tablet shows. */
+const FIRST_SONG_COUNT = 12;
 
 /**
  * The settings are in the store when this returns. It resolves once every song is loaded and
