@@ -1,5 +1,13 @@
 import { usePathname } from 'expo-router';
-import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -134,8 +142,10 @@ export function SongListScreen(): ReactElement {
         keyExtractor={getSongId}
         renderItem={renderSong}
         initialNumToRender={7}
-        maxToRenderPerBatch={2}
-        windowSize={7}
+        // A pass over the list costs as much as a row, so rows are added several at a time.
+        maxToRenderPerBatch={6}
+        updateCellsBatchingPeriod={400}
+        windowSize={9}
         automaticallyAdjustKeyboardInsets={isSearching}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
