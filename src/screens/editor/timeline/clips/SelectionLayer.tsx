@@ -39,7 +39,7 @@ function getEdgeShift(drag: ClipDrag | null, edge: RangePart, pointsPerBeat: num
 /** The selected clips. A move is one transform of this layer; a trim is one style for all. */
 export const SelectionLayer = memo(function SelectionLayer(
   props: SelectionLayerProps,
-): ReactElement {
+): ReactElement | null {
   const { song, clips, selectedIds, clipDrag, viewport } = props;
   const draggedPart = useDraggedPart(clipDrag);
   const { laneHeight, pointsPerBeat } = viewport;
@@ -73,6 +73,7 @@ export const SelectionLayer = memo(function SelectionLayer(
     return extraBeats * drawnPointsPerBeat;
   };
 
+  if (selectedClips.length === 0) return null;
   return (
     <Animated.View testID="selection-layer" aria-hidden style={[styles.layer, moveStyle]}>
       <ScrolledLayer viewport={viewport} drawnPointsPerBeat={drawnPointsPerBeat}>
