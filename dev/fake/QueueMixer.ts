@@ -1,6 +1,6 @@
 import {
+  BUS_COUNT,
   BUS_GAIN_RAMP_FRAME_COUNT,
-  CUE_BUS_INDEX,
   type PcmBlock,
   type QueueOptions,
 } from '@/audio/device/AudioDevice';
@@ -24,7 +24,7 @@ export class QueueMixer {
   /** The next frame to be rendered. */
   currentFrame = 0;
   private readonly queues = new Map<number, MixerQueue>();
-  private readonly busRamps: GainRamp[] = Array.from({ length: CUE_BUS_INDEX + 1 }, () => ({
+  private readonly busRamps: GainRamp[] = Array.from({ length: BUS_COUNT }, () => ({
     startFrame: 0,
     startGain: 1,
     endGain: 1,

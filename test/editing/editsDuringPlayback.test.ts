@@ -11,10 +11,18 @@ import {
   splitSelection,
   trimSelection,
 } from '@/store/editor/clipThunks';
+import { mergeTracks } from '@/store/editor/renderThunks';
+import { commitTrackVolume } from '@/store/editor/trackThunks';
 import { undoEdit } from '@/store/history/historyThunks';
 
 import { addTestClip, createEditorRig } from '../support/createStoreRig';
-import { createTone, measureMaxDifference, measureMaxStep, sampleSignal } from '../support/signals';
+import {
+  createTone,
+  measureMaxDifference,
+  measureMaxStep,
+  measurePeak,
+  sampleSignal,
+} from '../support/signals';
 import { capturePlayback, relaunchInEditor, selectClips } from './editingRig';
 
 const DURATION_MS = 2000;
@@ -104,4 +112,50 @@ test('a burst of edits at one instant makes no click', async () => {
   ];
   const actual = await captureWithEdits(await createArrangement(), thunks);
   expect(measureMaxStep(actual.left)).toBeLessThan(2 * measureMaxStep(unedited.left));
+});
+
+describe('a merge into a track at half volume', () => {
+  /** Both tracks play through, so neither the merge nor its undo may change the output. */
+  async function createTwoTracks() {
+    const rig = await createEditorRig();
+    for (const [trackIndex, frequencyHz] of [113, 170].entries()) {
+      const channels = [sampleSignal(createTone(frequencyHz, 0.3), 4)];
+      rig.dispatch(addTestClip({ channels, trackIndex }));
+    }
+    const [target, source] = rig.getSong().tracks;
+    rig.dispatch(commitTrackVolume(target.id, 0.5));
+    return { rig, target, merge: () => rig.dispatch(mergeTracks([source.id], target.id)) };
+  }
+
+  let expected;
+
+  beforeAll(async () => {
+    expected = await capturePlayback((await createTwoTracks()).rig, DURATION_MS);
+  });
+
+  test('is inaudible during playback', async () => {
+    const { rig, merge } = await createTwoTracks();
+    const actual = await capturePlayback(rig, DURATION_MS, { timeMs: EDIT_TIME_MS, run: merge });
+    expect(rig.getSong().clips).toHaveLength(1);
+    expect(measureMaxDifference(actual.left, expected.left)).toBeLessThan(1e-6);
+  });
+
+  test('is undone inaudibly during playback', async () => {
+    const { rig, merge } = await createTwoTracks();
+    await merge();
+    const actual = await captureWithEdits(rig, [undoEdit()]);
+    expect(rig.getSong().clips).toHaveLength(2);
+    expect(measureMaxDifference(actual.left, expected.left)).toBeLessThan(1e-6);
+  });
+
+  test('leaves the volume of the track adjustable', async () => {
+    const { rig, target, merge } = await createTwoTracks();
+    const run = async () => {
+      await merge();
+      await rig.advance(100);
+      rig.dispatch(commitTrackVolume(target.id, 0));
+    };
+    const actual = await capturePlayback(rig, DURATION_MS, { timeMs: 500, run });
+    expect(measurePeak(actual.left.subarray(HEARD_FRAME))).toBe(0);
+  });
 });

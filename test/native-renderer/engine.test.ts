@@ -2,6 +2,7 @@
 import { SAMPLE_RATE } from '@/song/timing';
 import { reverseSelection } from '@/store/editor/clipThunks';
 import { setSelection } from '@/store/editor/editorSlice';
+import { mergeTracks } from '@/store/editor/renderThunks';
 import { setLoopRegion, setTempo, toggleLoop } from '@/store/editor/songControlThunks';
 import { previewTrackVolume, toggleMute } from '@/store/editor/trackThunks';
 import { createNewSong } from '@/store/library/songThunks';
@@ -196,6 +197,26 @@ test('dragging a volume ends at the last value without a click', async () => {
 
   expect(measureAmplitude(samples.subarray(-SAMPLE_RATE), 100)).toBeCloseTo(0.25, 4);
   expect(measureMaxStep(samples)).toBeLessThan(getToneStep(100, 0.75) * 1.1);
+});
+
+test('a merge into a track at half volume leaves the samples unchanged', async () => {
+  const rig = await createLoopRig([[createTone(220, 0.3)], [createTone(330, 0.3)]]);
+  const [target, source] = rig.getSong().tracks;
+  rig.dispatch(previewTrackVolume(target.id, 0.5));
+  await startPlayback(rig);
+  await rig.advance(300);
+
+  const samples = await captureDuring(rig, async () => {
+    await rig.advance(500);
+    await rig.dispatch(mergeTracks([source.id], target.id));
+    await rig.advance(500);
+  });
+
+  // Both tones repeat every 100 ms.
+  const difference = measureMaxDifference(samples, samples.subarray(SAMPLE_RATE / 10));
+  expect(rig.getSong().clips).toHaveLength(1);
+  expect(measurePeak(samples)).toBeGreaterThan(0.3);
+  expect(difference).toBeLessThan(TOLERANCE);
 });
 
 /** Everything that replaces queues or changes their rate, ending at a rate other than 1. */

@@ -33,7 +33,7 @@ export class LatencyCalibration {
     const samples = new Float32Array((RUN_COUNT - 1) * RUN_FRAME_COUNT + 2 * SWEEP_FRAME_COUNT);
     for (let run = 0; run < RUN_COUNT; run++) samples.set(synthesizeSweep(), run * RUN_FRAME_COUNT);
     this.firstSweepFrame = getSchedulableFrame(streams.output) + LEAD_IN_FRAME_COUNT;
-    streams.setBusGain(CUE_BUS_INDEX, 1);
+    streams.output.setBusGain(CUE_BUS_INDEX, 1);
     this.queue = streams.output.startQueue({
       busIndex: CUE_BUS_INDEX,
       firstBlock: [samples],

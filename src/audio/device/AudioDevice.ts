@@ -7,6 +7,9 @@ export const RENDER_QUANTUM_FRAME_COUNT = 128;
 /** Buses 0 to 7 carry the tracks. This one carries the metronome and the calibration signal. */
 export const CUE_BUS_INDEX = 8;
 
+/** Buses 9 to 16 are a second bank for the tracks; see `BankedOutput`. */
+export const BUS_COUNT = 17;
+
 /** Length of the linear ramp of `setBusGain`. */
 export const BUS_GAIN_RAMP_FRAME_COUNT = 480;
 

@@ -1,17 +1,19 @@
 import { AlignedInput } from '../capture/AlignedInput';
 import { ClockEstimator } from '../capture/ClockEstimator';
 import type { AudioDevice, AudioOutput } from './AudioDevice';
+import { BankedOutput } from './BankedOutput';
 
 /** An open output, and the input on that output's clock. */
 export class DeviceStreams {
+  readonly output: BankedOutput;
   readonly input: AlignedInput;
   private readonly outputClock = new ClockEstimator();
-  private readonly busGains = new Map<number, number>();
 
   constructor(
     private readonly device: AudioDevice,
-    readonly output: AudioOutput,
+    output: AudioOutput,
   ) {
+    this.output = new BankedOutput(output);
     this.input = new AlignedInput(this.outputClock, output.getCurrentFrame());
     this.observeClock();
   }
@@ -31,12 +33,5 @@ export class DeviceStreams {
     this.outputClock.reset();
     this.input.resetTiming();
     this.observeClock();
-  }
-
-  /** Passes only changes on to the device. */
-  setBusGain(busIndex: number, gain: number): void {
-    if (gain === (this.busGains.get(busIndex) ?? 1)) return;
-    this.busGains.set(busIndex, gain);
-    this.output.setBusGain(busIndex, gain);
   }
 }

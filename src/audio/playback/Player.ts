@@ -22,7 +22,7 @@ const MIN_RATE_INTERVAL_FRAME_COUNT = convertMillisecondsToFrames(30);
 export class Player {
   private feeds: QueueFeed[] = [];
   private sources: QueueSource[] = [];
-  /** Feeds whose timing can no longer be trusted. */
+  /** Feeds whose timing or bus is no longer valid. */
   private readonly staleFeeds = new Set<QueueFeed>();
   private targetRate: number;
   private nextCommandFrame: number;
@@ -53,7 +53,7 @@ export class Player {
     this.targetRate = Math.fround(rate);
   }
 
-  /** Makes the next `pump` replace every queue, after the device lost its timing. */
+  /** Makes the next `pump` replace every queue, as after the device lost its timing. */
   invalidate(): void {
     this.feeds.forEach((feed) => this.staleFeeds.add(feed));
   }

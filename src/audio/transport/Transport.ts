@@ -114,6 +114,11 @@ export class Transport {
     this.recorderSet.add(recorder, context.streams.output.getCurrentFrame());
   }
 
+  /** True while `pump` would do nothing. */
+  isAtRest(): boolean {
+    return this.state.mode === 'idle' && this.recorderSet.recorders.length === 0;
+  }
+
   /** Runs at every device event. Returns the reason if a recording had to be ended. */
   pump(context: TransportContext): RecordingFault | null {
     const previousState = this.state;

@@ -1,4 +1,5 @@
 import { getTrackGain } from '@/song/mixing';
+import type { Clip } from '@/song/model';
 import type { FileStore } from '@/storage/FileStore';
 
 import type { InputUse } from '../capture/AlignedInput';
@@ -36,6 +37,8 @@ export class TransportRunner {
   readonly inputMeter = new InputMeter();
   private calibration: LatencyCalibration | null = null;
   private route: AudioRoute;
+  /** The song's clips at the last `applyGains`. */
+  private gainClips: Clip[] | null = null;
   private reportedStatusJson = '';
 
   constructor(private readonly options: TransportRunnerOptions) {
@@ -82,8 +85,9 @@ export class TransportRunner {
     this.calibration = null;
   }
 
+  /** 0 unless the transport runs. */
   getHeardFrame(): number {
-    const context = this.getContext();
+    const context = this.transport.playback.getTimeline() && this.getContext();
     return context ? getHeardFrame(context) : 0;
   }
 
@@ -103,12 +107,10 @@ export class TransportRunner {
     switch (event.type) {
       case 'tick':
         this.session.streams?.observeClock();
-        this.pump();
-        break;
+        return this.pump();
       case 'input':
         this.receiveInput(event.samples, event.sampleRate);
-        this.pump();
-        break;
+        return this.pump();
       case 'routeChange':
         this.changeRoute(event.route, event.isOutputLost);
         break;
@@ -149,9 +151,12 @@ export class TransportRunner {
   private pump(): void {
     const result = this.calibration?.pump();
     if (result) this.endCalibration(result);
+    // The input delivers about 100 blocks a second, also while there is nothing to do.
+    if (this.transport.isAtRest()) return;
     const context = this.getContext();
     const fault = context && this.transport.pump(context);
     if (fault) this.options.emit({ type: 'recordingStopped', reason: fault });
+    this.reportStatus();
   }
 
   private changeRoute(route: AudioRoute, isOutputLost: boolean): void {
@@ -181,12 +186,17 @@ export class TransportRunner {
     this.runCommand();
   }
 
-  private applyGains({ streams, song, settings }: TransportContext): void {
-    for (const track of song.tracks) {
-      streams.setBusGain(track.index, getTrackGain(track, song.tracks));
+  private applyGains({ streams: { output }, song, settings }: TransportContext): void {
+    const gains = song.tracks.map((track) => getTrackGain(track, song.tracks));
+    const hasGainChanged = gains.some((gain, busIndex) => gain !== output.getBusGain(busIndex));
+    // A merge moves the volume into the audio, so the old queues must keep the old gain.
+    if (hasGainChanged && song.clips !== this.gainClips) {
+      output.switchBank();
+      this.transport.playback.invalidateQueues();
     }
-    if (this.calibration) return;
-    streams.setBusGain(CUE_BUS_INDEX, settings.metronomeVolume);
+    this.gainClips = song.clips;
+    gains.forEach((gain, busIndex) => output.setBusGain(busIndex, gain));
+    if (!this.calibration) output.setBusGain(CUE_BUS_INDEX, settings.metronomeVolume);
   }
 
   private getContext(): TransportContext | null {
