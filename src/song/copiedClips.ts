@@ -1,4 +1,4 @@
-import { addClips, getClipAudioFiles } from './clips';
+import { addClips, cloneClip, getClipAudioFiles } from './clips';
 import { type AudioFile, type Clip, type Song, TRACK_COUNT } from './model';
 import { normalizeBeat } from './sliceClip';
 import { getClipsBeatRange } from './timing';
@@ -32,12 +32,12 @@ export function insertCopiedClips(
   createId: () => string,
   { deltaBeats, deltaTrackIndex } = { deltaBeats: 0, deltaTrackIndex: 0 },
 ): Song {
-  const clips = copied.clips.map((clip) => ({
-    ...clip,
-    id: createId(),
-    trackId: song.tracks[copied.trackIndexById[clip.trackId] + deltaTrackIndex].id,
-    startBeat: normalizeBeat(clip.startBeat + deltaBeats),
-  }));
+  const clips = copied.clips.map(cloneClip);
+  for (const clip of clips) {
+    clip.id = createId();
+    clip.trackId = song.tracks[copied.trackIndexById[clip.trackId] + deltaTrackIndex].id;
+    clip.startBeat = normalizeBeat(clip.startBeat + deltaBeats);
+  }
   return addClips(song, clips, copied.audioFiles);
 }
 

@@ -1,5 +1,5 @@
 import { MAX_DUPLICATE_BAR_COUNT, MIN_CLIP_DURATION_SEC } from './clipLimits';
-import { addClips } from './clips';
+import { addClips, cloneClip } from './clips';
 import type { Clip, Song } from './model';
 import { normalizeBeat, sliceClip } from './sliceClip';
 import { getBeatsPerBar, getClipEndBeat, getClipsBeatRange } from './timing';
@@ -43,7 +43,9 @@ export function duplicateClips(
   for (let repetition = 1; repetition <= repetitionCount; repetition++) {
     for (const clip of clips) {
       const startBeat = normalizeBeat(clip.startBeat + repetition * periodBeats);
-      const copy = { ...clip, id: createId(), startBeat };
+      const copy = cloneClip(clip);
+      copy.id = createId();
+      copy.startBeat = startBeat;
       if (normalizeBeat(getClipEndBeat(copy, song.baseTempoBpm) - fillEndBeat) <= 0) {
         copies.push(copy);
         continue;

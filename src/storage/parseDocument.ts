@@ -21,7 +21,8 @@ export function parseDocument<Content>(
   text: string,
   contentSchema: z.ZodType<Content>,
 ): ParsedDocument<Content> {
-  const envelope = envelopeSchema.safeParse(parseJson(text));
+  // Generating code for two fields would cost more at launch than it saves.
+  const envelope = envelopeSchema.safeParse(parseJson(text), { jitless: true });
   if (!envelope.success) return { status: 'unreadable' };
   if (envelope.data.formatVersion > FORMAT_VERSION) return { status: 'newerVersion' };
 
