@@ -1,3 +1,4 @@
+import { TRACK_COUNT } from '@/song/model';
 import { convertMillisecondsToFrames } from '@/song/timing';
 import {
   copySelection,
@@ -7,6 +8,7 @@ import {
   moveSelection,
   pasteClips,
   reverseSelection,
+  selectAllClips,
   setSelectionGain,
   splitSelection,
   trimSelection,
@@ -112,6 +114,45 @@ test('a burst of edits at one instant makes no click', async () => {
   ];
   const actual = await captureWithEdits(await createArrangement(), thunks);
   expect(measureMaxStep(actual.left)).toBeLessThan(2 * measureMaxStep(unedited.left));
+});
+
+describe('an edit of all 8 tracks during playback', () => {
+  async function createEightTracks() {
+    const rig = await createEditorRig();
+    for (let trackIndex = 0; trackIndex < TRACK_COUNT; trackIndex++) {
+      const channels = [sampleSignal(createTone(100 + 17 * trackIndex, 0.1), 4)];
+      rig.dispatch(addTestClip({ channels, trackIndex }));
+    }
+    rig.dispatch(selectAllClips());
+    return rig;
+  }
+
+  let expected;
+
+  beforeAll(async () => {
+    expected = (await capturePlayback(await createEightTracks(), DURATION_MS)).left;
+  });
+
+  test('is heard within 100 ms', async () => {
+    const { left } = await captureWithEdits(await createEightTracks(), [setSelectionGain(0.5)]);
+    const halved = expected.subarray(HEARD_FRAME).map((sample) => sample / 2);
+    expect(measureMaxDifference(left.subarray(HEARD_FRAME), halved)).toBeLessThan(1e-6);
+  });
+
+  test.each([
+    ['before', () => {}],
+    ['after', (rig) => rig.device.emit({ type: 'tick' })],
+  ])('leaves no gap in a stall of 400 ms %s the next device event', async (_title, prepare) => {
+    const rig = await createEightTracks();
+    const run = () => {
+      rig.dispatch(splitSelection());
+      prepare(rig);
+      rig.device.stall(400);
+    };
+    const { left } = await capturePlayback(rig, DURATION_MS, { timeMs: EDIT_TIME_MS, run });
+    expect(rig.getSong().clips).toHaveLength(2 * TRACK_COUNT);
+    expect(measureMaxDifference(left, expected)).toBeLessThan(1e-6);
+  });
 });
 
 describe('a merge into a track at half volume', () => {

@@ -41,6 +41,8 @@ export class Playback {
   private clips: Clip[] | null = null;
   private clipsByTrackIndex: Clip[][] = [];
   private cachedSources = new Map<unknown, CachedSource>();
+  /** What changes at a given frame, unlike an edit: the path and the recordings. */
+  private timedInputs: unknown[] = [];
 
   constructor(
     readonly timeline: Timeline,
@@ -84,7 +86,11 @@ export class Playback {
         createMetronomeSource(timeline, { sound, endBeat }),
       );
     }
-    this.player.setSources(Array.from(this.cachedSources.values(), ({ source }) => source));
+    const sources = Array.from(this.cachedSources.values(), ({ source }) => source);
+    const timedInputs = [path.version, ...content.recordings];
+    const isUrgent = !areElementsIdentical(timedInputs, this.timedInputs);
+    this.timedInputs = timedInputs;
+    this.player.setSources(sources, { isUrgent });
   }
 
   /** A track's array keeps its identity for as long as its clips are unchanged. */

@@ -6,14 +6,21 @@ import type { RateMap } from './RateMap';
 import { getSchedulableFrame, isFrameMissed, roundUpToQuantum } from './scheduling';
 
 const LOOKAHEAD_FRAME_COUNT = convertMillisecondsToFrames(600);
-/** Enough to outlast the screen's update after a command. The next device event fills the rest. */
-const COMMAND_LOOKAHEAD_FRAME_COUNT = convertMillisecondsToFrames(450);
+/** What a pump that starts queues fills at first. It still outlasts a stall of 400 ms. */
+const INITIAL_LOOKAHEAD_FRAME_COUNT = convertMillisecondsToFrames(450);
+
+/** Starting more queues than this would make an edit take most of a display frame. */
+const MAX_COMMAND_QUEUE_COUNT = 3;
 
 /** A burst of changes is merged instead of being scheduled further ahead than this. */
 const MAX_COMMAND_DELAY_FRAME_COUNT = convertMillisecondsToFrames(15);
 
 /** Keeps a slider drag below the device's limit of pending parameter changes. */
 const MIN_RATE_INTERVAL_FRAME_COUNT = convertMillisecondsToFrames(30);
+
+function findUnfedSources(sources: QueueSource[], feeds: QueueFeed[]): QueueSource[] {
+  return sources.filter((source) => !feeds.some((feed) => feed.source === source));
+}
 
 /**
  * Plays a set of sources in step. One operation changes queued audio: a new queue starts and the
@@ -24,6 +31,7 @@ export class Player {
   private sources: QueueSource[] = [];
   /** Feeds whose timing or bus is no longer valid. */
   private readonly staleFeeds = new Set<QueueFeed>();
+  private hasUrgentChange = false;
   private targetRate: number;
   private nextCommandFrame: number;
   private nextRateFrame = -Infinity;
@@ -45,8 +53,9 @@ export class Player {
   }
 
   /** Sources are compared by identity. The next `pump` applies the change. */
-  setSources(sources: QueueSource[]): void {
+  setSources(sources: QueueSource[], { isUrgent }: { isUrgent: boolean }): void {
     this.sources = sources;
+    this.hasUrgentChange ||= isUrgent;
   }
 
   setRate(rate: number): void {
@@ -58,14 +67,16 @@ export class Player {
     this.feeds.forEach((feed) => this.staleFeeds.add(feed));
   }
 
-  /** Like `pump`, but quicker, because it queues less. */
+  /** Leaves a large change that is not urgent to the next device event. The old queues play on. */
   pumpAfterCommand(): void {
-    this.pump(COMMAND_LOOKAHEAD_FRAME_COUNT);
+    const newSources = findUnfedSources(this.sources, this.feeds);
+    if (this.hasUrgentChange || newSources.length <= MAX_COMMAND_QUEUE_COUNT) this.pump();
   }
 
   /** Applies pending changes, replaces queues that ran empty and refills the rest. */
-  pump(lookaheadFrameCount = LOOKAHEAD_FRAME_COUNT): void {
-    const { output } = this;
+  pump(): void {
+    const { output, feeds: previousFeeds } = this;
+    this.hasUrgentChange = false;
     const renderedFrame = output.getCurrentFrame() + output.getIoBufferFrameCount();
     for (const feed of this.feeds) {
       if (feed.isExhausted(renderedFrame)) this.staleFeeds.add(feed);
@@ -74,7 +85,8 @@ export class Player {
       this.applyRate();
       this.replaceFeeds();
     }
-    this.fillFeeds(lookaheadFrameCount);
+    const hasNewFeeds = this.feeds !== previousFeeds;
+    this.fillFeeds(hasNewFeeds ? INITIAL_LOOKAHEAD_FRAME_COUNT : LOOKAHEAD_FRAME_COUNT);
   }
 
   stop(): void {
@@ -106,9 +118,7 @@ export class Player {
       this.sources.includes(feed.source) && !this.staleFeeds.has(feed);
     const keptFeeds = this.feeds.filter(isCurrent);
     const oldFeeds = this.feeds.filter((feed) => !isCurrent(feed));
-    const newSources = this.sources.filter(
-      (source) => !keptFeeds.some((feed) => feed.source === source),
-    );
+    const newSources = findUnfedSources(this.sources, keptFeeds);
     if (oldFeeds.length === 0 && newSources.length === 0) return;
 
     const { frame, newFeeds } = this.prepareFeeds(newSources);
