@@ -10,7 +10,7 @@ function resample(samples, ratio, blockFrameCount = samples.length) {
   const resampler = new Resampler(ratio);
   const blocks = [];
   for (let frame = 0; frame < samples.length; frame += blockFrameCount) {
-    blocks.push(resampler.process(samples.subarray(frame, frame + blockFrameCount)));
+    blocks.push(resampler.process(samples.subarray(frame, frame + blockFrameCount)).slice());
   }
   return Float32Array.from([...blocks, resampler.flush()].flatMap((block) => [...block]));
 }

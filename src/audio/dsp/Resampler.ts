@@ -1,10 +1,13 @@
 import { getMarginFrameCount, resampleWindow } from './resampleWindow';
+import { ScratchBuffer } from './ScratchBuffer';
 
 /** Converts a mono stream to another rate. Output frame n is the input at n / ratio. */
 export class Resampler {
   /** The input frames on each side of an output frame that it depends on; 0 at ratio 1. */
   readonly marginFrameCount: number;
   private readonly ratio: number;
+  private readonly inputBuffer = new ScratchBuffer();
+  private readonly outputBuffer = new ScratchBuffer();
   /** The input that later output frames depend on. */
   private history: Float32Array;
   private historyStartFrame: number;
@@ -26,17 +29,20 @@ export class Resampler {
     this.history = precedingSamples;
   }
 
-  /** Returns the output frames that are complete so far. At ratio 1 that is `samples` itself. */
+  /**
+   * Returns the output frames that are complete so far, valid until the next call. At ratio 1 that
+   * is `samples` itself.
+   */
   process(samples: Float32Array): Float32Array {
     const { ratio, marginFrameCount } = this;
     if (ratio === 1) return samples;
-    const input = new Float32Array(this.history.length + samples.length);
+    const input = this.inputBuffer.getZeros(this.history.length + samples.length);
     input.set(this.history);
     input.set(samples, this.history.length);
 
     const inputEndFrame = this.historyStartFrame + input.length;
     const outputEndFrame = Math.ceil((inputEndFrame - marginFrameCount) * ratio - 1e-6);
-    const output = new Float32Array(Math.max(0, outputEndFrame - this.outputFrameCount));
+    const output = this.outputBuffer.getZeros(Math.max(0, outputEndFrame - this.outputFrameCount));
     resampleWindow(
       { samples: output, startFrame: this.outputFrameCount },
       { samples: input, startFrame: this.historyStartFrame },
@@ -44,7 +50,7 @@ export class Resampler {
     );
     this.outputFrameCount += output.length;
 
-    this.history = input.subarray(Math.max(0, input.length - 2 * marginFrameCount));
+    this.history = input.slice(Math.max(0, input.length - 2 * marginFrameCount));
     this.historyStartFrame = inputEndFrame - this.history.length;
     return output;
   }

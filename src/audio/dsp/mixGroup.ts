@@ -53,8 +53,9 @@ export function mixGroup(output: MixOutput, stride: number, group: MixSource[]):
       clippedPeak = Math.max(clippedPeak, Math.abs(sample));
       sample = sample > 0 ? 0x7fff : -0x8000;
     }
-    // Both halves of the 32 bits hold the sample, and an Int16Array keeps the low half.
-    output[i * stride] = sample < 0 ? sample * 0x10001 + 0x10000 : sample * 0x10001;
+    // Puts the sample in both halves of 32 bits, of which an Int16Array keeps the low one. The
+    // offset, which the XOR removes, stops a negative low half from borrowing from the high one.
+    output[i * stride] = (sample * 0x10001 + 0x8000) ^ 0x8000;
   }
   return clippedPeak;
 }

@@ -12,12 +12,9 @@ export function createSilentBlock(channelCount: number, frameCount: number): Pcm
     : [new Float32Array(frameCount), new Float32Array(frameCount)];
 }
 
-/** A mono block's own array is returned, not a copy. */
-export function interleaveBlock(block: PcmBlock): Float32Array {
-  if (block.length === 1) return block[0];
-  const [left, right] = block;
+/** Writes the stereo block to `samples`, and returns them. */
+export function interleaveStereo([left, right]: PcmBlock, samples: Float32Array): Float32Array {
   const frameCount = left.length;
-  const samples = new Float32Array(frameCount * 2);
   for (let frame = 0; frame < frameCount; frame++) {
     samples[frame * 2] = left[frame];
     samples[frame * 2 + 1] = right[frame];
@@ -25,16 +22,15 @@ export function interleaveBlock(block: PcmBlock): Float32Array {
   return samples;
 }
 
-/** Mono `samples` become the block's array, not a copy. */
-export function deinterleaveSamples(samples: Float32Array, channelCount: 1 | 2): PcmBlock {
-  if (channelCount === 1) return [samples];
-  const frameCount = samples.length / 2;
-  const [left, right] = createSilentBlock(2, frameCount);
+/** Writes `samples` to the stereo `block`, and returns it. */
+export function deinterleaveStereo(samples: Float32Array, block: PcmBlock): PcmBlock {
+  const [left, right] = block;
+  const frameCount = left.length;
   for (let frame = 0; frame < frameCount; frame++) {
     left[frame] = samples[frame * 2];
     right[frame] = samples[frame * 2 + 1];
   }
-  return [left, right];
+  return block;
 }
 
 /** The largest magnitude from `startIndex` up to, but excluding, `endIndex`. */

@@ -5,11 +5,15 @@
 import { addCorrelation } from './addCorrelation';
 import { CENTER_TAP, FILTER_FRAME_COUNT, getPhaseTaps, OVERSAMPLING_FACTOR } from './gridFilter';
 import type { FrameWindow } from './pcmBlock';
+import { ScratchBuffer } from './ScratchBuffer';
 import { applySpline, SPLINE_RADIUS } from './spline';
+
+/** A grid is only used within one call, so all streams share its storage. */
+const gridBuffer = new ScratchBuffer();
 
 function upsample(output: FrameWindow, input: FrameWindow, ratio: number): void {
   const filteredFrameCount = input.samples.length - FILTER_FRAME_COUNT + 1;
-  const coefficients = new Float32Array(filteredFrameCount * OVERSAMPLING_FACTOR);
+  const coefficients = gridBuffer.getZeros(filteredFrameCount * OVERSAMPLING_FACTOR);
   const lastPhase = OVERSAMPLING_FACTOR - 1;
   getPhaseTaps().forEach((taps, phase) =>
     addCorrelation(
@@ -27,7 +31,9 @@ function downsample(output: FrameWindow, input: FrameWindow, ratio: number): voi
   const step = OVERSAMPLING_FACTOR * ratio;
   // The grid spans the input's positions, the spline's radius, and one point for rounding.
   const paddingCount = SPLINE_RADIUS + 1;
-  const coefficients = new Float32Array(Math.ceil(input.samples.length * step) + 2 * paddingCount);
+  const coefficients = gridBuffer.getZeros(
+    Math.ceil(input.samples.length * step) + 2 * paddingCount,
+  );
   const firstTapPosition = output.startFrame * OVERSAMPLING_FACTOR - CENTER_TAP;
   const firstTapIndex = Math.floor(firstTapPosition - input.startFrame * step) + paddingCount;
   const startPosition = firstTapPosition - firstTapIndex;

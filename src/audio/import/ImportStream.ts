@@ -6,7 +6,7 @@ export interface ImportStream {
   channelMask: number;
   /** Exact for WAV. A system decoder's count is an estimate. */
   frameCount: number;
-  /** The next interleaved frames. Empty after the last. */
+  /** The next interleaved frames, valid until the next call. Empty after the last. */
   readSamples(maxFrameCount: number): Promise<Float32Array>;
   close(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import type { Job } from '@/jobs/runJob';
 import type { FileHandle } from '@/storage/FileStore';
 
+import { ScratchBuffer } from '../dsp/ScratchBuffer';
 import { FORMAT_TAG_FLOAT, FORMAT_TAG_PCM } from '../wav/wavHeader';
 import type { ImportStream } from './ImportStream';
 import type { WavLayout } from './parseWav';
@@ -65,6 +66,7 @@ function createSampleReader(layout: WavLayout, isLowAligned: boolean): SampleRea
 export function createWavStream(job: Job, handle: FileHandle, layout: WavLayout): ImportStream {
   const { sampleRate, channelCount, channelMask, frameCount, bytesPerSample } = layout;
   const bytesPerFrame = channelCount * bytesPerSample;
+  const sampleBuffer = new ScratchBuffer();
   let sampleReader: SampleReader | undefined;
   let nextFrame = 0;
   return {
@@ -81,7 +83,7 @@ export function createWavStream(job: Job, handle: FileHandle, layout: WavLayout)
       nextFrame += readFrameCount;
 
       const sampleCount = readFrameCount * channelCount;
-      const samples = new Float32Array(sampleCount);
+      const samples = sampleBuffer.getZeros(sampleCount);
       for (let index = 0; index < sampleCount; index++) {
         samples[index] = readSample(view, index * bytesPerSample);
       }

@@ -1,5 +1,6 @@
 import type { PcmBlock } from '../device/AudioDevice';
-import { createSilentBlock, deinterleaveSamples } from '../dsp/pcmBlock';
+import { deinterleaveStereo } from '../dsp/pcmBlock';
+import { ScratchBuffer } from '../dsp/ScratchBuffer';
 
 /** A channel's gains into the left and the right output. */
 type StereoGains = readonly [number, number];
@@ -50,18 +51,21 @@ function getChannelGains(channelCount: number, channelMask: number): StereoGains
   return gains.map(([leftGain, rightGain]) => [leftGain / maxSum, rightGain / maxSum]);
 }
 
-/** Returns the conversion of interleaved samples to a block. More than 2 channels become stereo. */
+/**
+ * Returns the conversion of interleaved samples to a block, which is valid until its next call.
+ * More than 2 channels become stereo.
+ */
 export function createDownmix(
   channelCount: number,
   channelMask: number,
 ): (samples: Float32Array) => PcmBlock {
-  if (channelCount === 1 || channelCount === 2) {
-    return (samples) => deinterleaveSamples(samples, channelCount);
-  }
+  if (channelCount === 1) return (samples) => [samples];
+  const buffers = [new ScratchBuffer(), new ScratchBuffer()];
   const channelGains = getChannelGains(channelCount, channelMask);
   return (samples) => {
     const frameCount = samples.length / channelCount;
-    const [left, right] = createSilentBlock(2, frameCount);
+    const [left, right] = buffers.map((buffer) => buffer.getZeros(frameCount));
+    if (channelCount === 2) return deinterleaveStereo(samples, [left, right]);
     channelGains.forEach(([leftGain, rightGain], channel) => {
       for (let frame = 0; frame < frameCount; frame++) {
         const sample = samples[frame * channelCount + channel];

@@ -6,7 +6,7 @@ import { narrowPlan, readTrackSpans } from './renderTrackBlock';
 import type { PcmSource } from './streamAudio';
 
 /** Summing a mono clip is one multiply-add. A stereo clip has two and is deinterleaved first. */
-const COST_PER_FRAME_BY_CHANNEL_COUNT = { 1: 1, 2: 6 };
+const COST_PER_FRAME_BY_CHANNEL_COUNT = { 1: 1, 2: 8 };
 /** All clips are searched once per window, instead of once per block. */
 const WINDOW_FRAME_COUNT = 5 * SAMPLE_RATE;
 

@@ -21,7 +21,7 @@ export interface PcmSource {
   isCyclic: boolean;
   /** The cost of reading one frame, at most, within the given frames. */
   getCostPerFrame(startFrame: number, frameCount: number): number;
-  /** May return fewer frames. A span of 0 frames ends the stream. */
+  /** May return fewer frames, and 0 at the end. Unless cyclic, it may reuse its arrays. */
   readFrames(startFrame: number, frameCount: number): MixSpan[] | Promise<MixSpan[]>;
 }
 
@@ -47,7 +47,7 @@ async function readMargins(source: PcmSource, frameCount: number): Promise<[PcmB
 
 /**
  * Passes `source`, resampled by `ratio`, to `writeSpans` in steps of bounded duration and memory.
- * Completes one unit of the job's work per source frame.
+ * The spans are valid until `writeSpans` has settled. Completes one unit of the job's work per source frame.
  */
 export async function streamAudio(
   job: Job,
@@ -60,6 +60,7 @@ export async function streamAudio(
   const outputCostPerFrame = source.channelCount * getOutputCostPerSample(ratio);
   const [precedingBlock, followingBlock] = await readMargins(source, marginFrameCount);
   resamplers.forEach((resampler, channel) => resampler.prime(precedingBlock[channel]));
+  await job.completeWork(0);
 
   async function writeOutput(spans: MixSpan[]): Promise<void> {
     if (countSpanFrames(spans) > 0) await writeSpans(spans);

@@ -7,7 +7,8 @@ import type { FileHandle, FileStore } from '@/storage/FileStore';
 import { getAudioPath } from '@/storage/paths';
 
 import type { PcmBlock } from '../device/AudioDevice';
-import { deinterleaveSamples, interleaveBlock } from '../dsp/pcmBlock';
+import { createSilentBlock, deinterleaveStereo, interleaveStereo } from '../dsp/pcmBlock';
+import { ScratchBuffer } from '../dsp/ScratchBuffer';
 import { createWavHeader, FORMAT_TAG_FLOAT, WAV_HEADER_BYTE_COUNT } from './wavHeader';
 
 const BYTES_PER_SAMPLE = 4;
@@ -64,13 +65,15 @@ export function readStoredFrames(
     bytes = paddedBytes;
   }
   const samples = new Float32Array(bytes.buffer, 0, frameCount * channelCount);
-  return deinterleaveSamples(samples, channelCount);
+  if (channelCount === 1) return [samples];
+  return deinterleaveStereo(samples, createSilentBlock(2, frameCount));
 }
 
 /** Opens or creates a file and keeps its frames. The file is playable before `finish`. */
 export class StoredWavWriter {
   private readonly handle: FileHandle;
   private readonly channelCount: 1 | 2;
+  private readonly interleavedBuffer = new ScratchBuffer();
   private isClosed = false;
 
   constructor(files: FileStore, path: string, channelCount: 1 | 2) {
@@ -96,7 +99,10 @@ export class StoredWavWriter {
         `Cannot write ${block.length} channels at startFrame ${startFrame} with channelCount ${this.channelCount}`,
       );
     }
-    const samples = interleaveBlock(block);
+    const samples =
+      block.length === 1
+        ? block[0]
+        : interleaveStereo(block, this.interleavedBuffer.getZeros(2 * block[0].length));
     const bytes = new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength);
     this.handle.write(getStoredByteCount(this.channelCount, startFrame), bytes);
   }
