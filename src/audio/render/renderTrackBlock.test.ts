@@ -54,6 +54,16 @@ describe('placement', () => {
     expect(rig.render(0, 1000).map((samples) => samples[500])).toEqual([3, 5]);
   });
 
+  test('a mono clip alone in a stereo plan gives each channel its own samples', () => {
+    const rig = createRenderRig();
+    rig.addClip(rig.addFile([createConstant(1000, 1)]));
+    rig.addClip(rig.addFile([createConstant(1000), createConstant(1000)]), { startBeat: 1 });
+    const plan = planTrack(rig.song, rig.song.clips, { startFrame: 0, endFrame: 48_000 });
+    const [left, right] = rig.withReader((reader) => renderTrackBlock(plan, 400, 2, reader));
+    left.fill(0);
+    expect([...right]).toEqual([1, 1]);
+  });
+
   test('the other clips play when a file is missing', () => {
     const rig = createRenderRig();
     const files = [1, 2].map((value) => rig.addFile([createConstant(1000, value)]));

@@ -47,7 +47,8 @@ async function readMargins(source: PcmSource, frameCount: number): Promise<[PcmB
 
 /**
  * Passes `source`, resampled by `ratio`, to `writeSpans` in steps of bounded duration and memory.
- * The spans are valid until `writeSpans` has settled. Completes one unit of the job's work per source frame.
+ * The spans are valid until `writeSpans` has settled. Completes one unit of the job's work per
+ * source frame.
  */
 export async function streamAudio(
   job: Job,
