@@ -75,6 +75,7 @@ async function addSong(zip: ZipWriter, files: FileStore, song: Song, job: Job): 
     if (isMissing) missingFileCount++;
     const chunks = isMissing ? [] : readAudioEntry(files, file);
     await copyChunks(zip.addEntry(getAudioEntryName(file.id), chunks), job);
+    await job.completeWork(0);
   }
   return missingFileCount;
 }
