@@ -22,10 +22,6 @@ export function cloneClip(clip: Clip): Clip {
   return { id, trackId, audioFileId, startBeat, offsetSec, durationSec, reversed, gain };
 }
 
-export function getTrackClips(song: Song, trackId: string): Clip[] {
-  return song.clips.filter((clip) => clip.trackId === trackId);
-}
-
 /** In stacking order. Ids that the song does not have are ignored. */
 export function getClipsByIds(song: Pick<Song, 'clips'>, clipIds: readonly string[]): Clip[] {
   if (clipIds.length === 0) return [];

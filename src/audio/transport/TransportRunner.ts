@@ -94,12 +94,13 @@ export class TransportRunner {
   getStatus(): EngineStatus {
     const { session } = this;
     return {
-      ...getTransportStatus(this.transport, this.getHeardFrame()),
       deviceState: session.state,
       isInputOpen: session.isInputOpen(),
       inputSourceId: session.inputSourceId,
       route: this.route,
       interAppStatus: this.options.device.getInterAppStatus(),
+      // Last, because V8 allocates hidden classes at each call for keys that follow a spread.
+      ...getTransportStatus(this.transport, this.getHeardFrame()),
     };
   }
 

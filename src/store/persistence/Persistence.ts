@@ -128,8 +128,10 @@ export class Persistence {
     const songs = [...this.unsavedSongIds]
       .map((songId) => this.trackedState.library.songs[songId])
       .filter((song) => song && this.songRepository.needsPreparation(song));
-    if (this.isForeground && songs.length > 0)
-      await (this.preparation ??= this.prepareSaves(songs));
+    if (this.isForeground && songs.length > 0) {
+      this.preparation ??= this.prepareSaves(songs);
+      await this.preparation;
+    }
     this.saveChanges();
   }
 
