@@ -1,4 +1,5 @@
 import { memo, type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { Song } from '@/song/model';
@@ -12,7 +13,7 @@ import type { DrawnRange } from '../geometry/drawnRange';
 import type { Viewport } from '../viewport/viewport';
 import { runClipAction } from './clipAccessibility';
 import { getClipProps } from './clipProps';
-import { ClipView } from './ClipView';
+import { ClipView, DRAGGED_OPACITY } from './ClipView';
 import { LaneWaveform } from './LaneWaveform';
 import { useDraggedPart } from './useDraggedPart';
 
@@ -37,6 +38,17 @@ export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactEl
 
   const isDragged = ({ clip }: LayeredClip): boolean =>
     isDraggingSelection && selectedIds.has(clip.id);
+  const renderWaveforms = (shownClips: LayeredClip[]): ReactElement[] =>
+    song.tracks.map((track) => (
+      <LaneWaveform
+        key={track.id}
+        song={song}
+        track={track}
+        clips={shownClips.filter((layered) => layered.laneIndex === track.index)}
+        range={range}
+        laneHeight={viewport.laneHeight}
+      />
+    ));
 
   return (
     <>
@@ -51,18 +63,14 @@ export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactEl
           onAction={handleAction}
         />
       ))}
-      {song.tracks.map((track) => (
-        <LaneWaveform
-          key={track.id}
-          song={song}
-          track={track}
-          clips={clips.filter(
-            (layered) => layered.laneIndex === track.index && !isDragged(layered),
-          )}
-          range={range}
-          laneHeight={viewport.laneHeight}
-        />
-      ))}
+      {renderWaveforms(clips.filter((layered) => !isDragged(layered)))}
+      {isDraggingSelection && (
+        <View style={styles.dragged}>{renderWaveforms(clips.filter(isDragged))}</View>
+      )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  dragged: { ...StyleSheet.absoluteFill, opacity: DRAGGED_OPACITY, pointerEvents: 'none' },
 });

@@ -12,12 +12,14 @@ import type { ClipProps } from './clipProps';
 import { ClipTitle } from './ClipTitle';
 import { usePeaks } from './usePeaks';
 
+export const DRAGGED_OPACITY = 0.35;
+
 interface ClipViewProps extends ClipProps {
   accessibleName: string;
   /** The title ends here, because an upper layer would cut it in half. */
   exposedEndX: number;
   isSelected: boolean;
-  /** A dragged clip stays behind as a faint outline until the drag is released. */
+  /** A dragged clip stays behind as a faint copy until the drag is released. */
   isDragged: boolean;
   onAction: (clipId: string, actionName: string) => void;
 }
@@ -78,7 +80,7 @@ const styles = StyleSheet.create({
     outlineWidth: 1,
     outlineOffset: -1,
   },
-  dragged: { opacity: 0.35 },
+  dragged: { opacity: DRAGGED_OPACITY },
   missing: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
