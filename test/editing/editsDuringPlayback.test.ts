@@ -1,5 +1,5 @@
 import { TRACK_COUNT } from '@/song/model';
-import { convertMillisecondsToFrames } from '@/song/timing';
+import { convertMillisecondsToFrames, SAMPLE_RATE } from '@/song/timing';
 import {
   copySelection,
   cutSelection,
@@ -16,6 +16,7 @@ import {
 import { mergeTracks } from '@/store/editor/renderThunks';
 import { commitTrackVolume } from '@/store/editor/trackThunks';
 import { undoEdit } from '@/store/history/historyThunks';
+import { togglePlayback } from '@/store/transport/playbackThunks';
 
 import { addTestClip, createEditorRig } from '../support/createStoreRig';
 import {
@@ -153,6 +154,34 @@ describe('an edit of all 8 tracks during playback', () => {
     expect(rig.getSong().clips).toHaveLength(2 * TRACK_COUNT);
     expect(measureMaxDifference(left, expected)).toBeLessThan(1e-6);
   });
+});
+
+test('a track plays on through a stall of 400 ms while the gain of 4 others is dragged', async () => {
+  const rig = await createEditorRig({ device: { ioBufferFrameCount: 4096 } });
+  const silentClips = [0, 1, 2, 3].map((trackIndex) =>
+    rig.dispatch(addTestClip({ channels: [new Float32Array(SAMPLE_RATE * 4)], trackIndex })),
+  );
+  const level = 0.25;
+  const channels = [new Float32Array(SAMPLE_RATE * 4).fill(level)];
+  rig.dispatch(addTestClip({ channels, trackIndex: 4 }));
+  selectClips(rig, ...silentClips);
+  // Without input events, every pump of the drag starts queues.
+  await rig.device.closeInput();
+
+  const minLevels = [];
+  for (let stepCount = 20; stepCount < 32; stepCount++) {
+    await rig.dispatch(togglePlayback());
+    for (let step = 0; step < stepCount; step++) {
+      rig.dispatch(setSelectionGain(step / stepCount));
+      await rig.advance(16);
+    }
+    const startFrame = rig.device.output.getCurrentFrame();
+    rig.device.stall(400);
+    await rig.advance(300);
+    minLevels.push(Math.min(...rig.device.output.readSamples(startFrame, 0.6 * SAMPLE_RATE)));
+    await rig.dispatch(togglePlayback());
+  }
+  expect(Math.min(...minLevels)).toBeCloseTo(level, 5);
 });
 
 describe('a merge into a track at half volume', () => {

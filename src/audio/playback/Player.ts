@@ -6,7 +6,7 @@ import type { RateMap } from './RateMap';
 import { getSchedulableFrame, isFrameMissed, roundUpToQuantum } from './scheduling';
 
 const LOOKAHEAD_FRAME_COUNT = convertMillisecondsToFrames(600);
-/** What a pump that starts queues fills at first. It still outlasts a stall of 400 ms. */
+/** The lookahead of a new queue until the next pump. It still outlasts a stall of 400 ms. */
 const INITIAL_LOOKAHEAD_FRAME_COUNT = convertMillisecondsToFrames(450);
 
 /** Starting more queues than this would make an edit take most of a display frame. */
@@ -85,8 +85,7 @@ export class Player {
       this.applyRate();
       this.replaceFeeds();
     }
-    const hasNewFeeds = this.feeds !== previousFeeds;
-    this.fillFeeds(hasNewFeeds ? INITIAL_LOOKAHEAD_FRAME_COUNT : LOOKAHEAD_FRAME_COUNT);
+    this.fillFeeds(this.feeds.filter((feed) => !previousFeeds.includes(feed)));
   }
 
   stop(): void {
@@ -102,7 +101,7 @@ export class Player {
     if (this.getCommandFrame() < this.nextRateFrame) return;
 
     // A higher rate drains the queues faster, so they are filled for it first.
-    this.fillFeeds(LOOKAHEAD_FRAME_COUNT);
+    this.fillFeeds();
     const frame = this.getCommandFrame();
     this.rates.addChange(frame, rate);
     this.nextRateFrame = frame + MIN_RATE_INTERVAL_FRAME_COUNT;
@@ -144,12 +143,17 @@ export class Player {
   }
 
   /** One block per queue in turn, so that a slow track cannot starve the others. */
-  private fillFeeds(lookaheadFrameCount: number): void {
+  private fillFeeds(newFeeds: QueueFeed[] = []): void {
     const currentFrame = this.output.getCurrentFrame();
     const rate = Math.max(this.targetRate, this.rates.getLastChange().rate);
     let feeds = this.feeds.filter((feed) => !this.staleFeeds.has(feed));
     while (feeds.length > 0) {
-      feeds = feeds.filter((feed) => feed.enqueueBlock(currentFrame, lookaheadFrameCount, rate));
+      feeds = feeds.filter((feed) => {
+        const lookaheadFrameCount = newFeeds.includes(feed)
+          ? INITIAL_LOOKAHEAD_FRAME_COUNT
+          : LOOKAHEAD_FRAME_COUNT;
+        return feed.enqueueBlock(currentFrame, lookaheadFrameCount, rate);
+      });
     }
   }
 }
