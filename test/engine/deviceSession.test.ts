@@ -1,7 +1,7 @@
 // Opening and closing the device at awkward moments.
 import { calibrateLatency } from '@/store/transport/calibrationThunks';
 import { leaveEditor } from '@/store/transport/editorSession';
-import { refreshPermission } from '@/store/transport/microphone';
+import { refreshPermission, selectInputSource } from '@/store/transport/microphone';
 import { togglePlayback } from '@/store/transport/playbackThunks';
 import { tapRecord } from '@/store/transport/recordingThunks';
 
@@ -100,6 +100,46 @@ test('Play works after a call that began while the output was opening', async ()
   await rig.advance(100);
   await startPlayback(rig);
   expect(findOnsetFrames(device.captureOutput(500))).toEqual([4800]);
+});
+
+describe('while another input source is opening', () => {
+  /** The microphone is closed, and the new source opens when `finishOpening` is called. */
+  async function beginSourceChange() {
+    const rig = await createEditorRig();
+    const { device } = rig;
+    const openInput = device.openInput.bind(device);
+    let finishOpening;
+    jest.spyOn(device, 'openInput').mockImplementationOnce(async (sourceId) => {
+      await device.closeInput();
+      await new Promise((resolve) => (finishOpening = resolve));
+      await openInput(sourceId);
+    });
+    void rig.dispatch(selectInputSource('synth'));
+    await rig.advance(100);
+    return { rig, finishOpening };
+  }
+
+  test('the status has that source and a closed input', async () => {
+    const { rig } = await beginSourceChange();
+    expect(rig.getState().transport.status).toMatchObject({
+      inputSourceId: 'synth',
+      isInputOpen: false,
+    });
+  });
+
+  test('Record waits for the input', async () => {
+    const { rig, finishOpening } = await beginSourceChange();
+    void rig.dispatch(tapRecord());
+    await rig.advance(500);
+    finishOpening();
+    await rig.advance(100);
+    playIntoMicrophone(rig, createPulses([0.5]));
+    await rig.advance(1900);
+    await rig.dispatch(tapRecord());
+    await rig.advance(300);
+    expect(getNoticeMessages(rig)).toEqual([]);
+    expect(findOnsetFrames(readClipFile(rig, rig.getSong().clips[0]))).toHaveLength(1);
+  });
 });
 
 test('a call leaves a closed device closed', async () => {

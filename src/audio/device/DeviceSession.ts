@@ -89,6 +89,7 @@ export class DeviceSession {
     const sourceId = this.inputSourceId;
     if (this.openSourceId === sourceId) return;
     this.openSourceId = null;
+    this.listener.onChange();
     try {
       await this.device.openInput(sourceId);
     } catch (error) {
@@ -103,6 +104,7 @@ export class DeviceSession {
   private async closeInput(): Promise<void> {
     if (!this.isInputOpen()) return;
     this.openSourceId = null;
+    this.listener.onChange();
     await this.device.closeInput();
   }
 
