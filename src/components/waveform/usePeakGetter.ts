@@ -1,4 +1,4 @@
-import { useEffect, useReducer } from 'react';
+import { useLayoutEffect, useReducer } from 'react';
 
 import type { Clip, Song } from '@/song/model';
 import { useEngine } from '@/store/hooks';
@@ -10,7 +10,8 @@ import { useEngine } from '@/store/hooks';
 export function usePeakGetter(song: Song): (clip: Clip) => Uint8Array | null {
   const { peaks: peakCache } = useEngine();
   const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
-  useEffect(() => peakCache.subscribe(renderAgain), [peakCache]);
+  // The peaks of a short file can arrive before a passive effect would run.
+  useLayoutEffect(() => peakCache.subscribe(renderAgain), [peakCache]);
 
   return (clip) => {
     const lookup = peakCache.getPeaks(song.audioFiles[clip.audioFileId]);
