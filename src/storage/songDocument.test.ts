@@ -64,6 +64,22 @@ describe('parseSong', () => {
     expect(parseText(serializeSong(changeLastClip(changes)))).toEqual({ status: 'unreadable' });
   });
 
+  it.each([
+    ['a repeated key', (text) => `${text.slice(0, -2)},"clips":[]}}`],
+    [
+      'an unknown field',
+      () =>
+        JSON.stringify({
+          unknown: { clips: largeSong.clips },
+          formatVersion: 1,
+          content: { ...largeSong, clips: [] },
+        }),
+    ],
+  ])('agrees with parseDocument if %s holds other clips', (_title, changeText) => {
+    const text = changeText(serializeSong(largeSong));
+    expect(parseText(text)).toEqual(parseDocument(text, songSchema));
+  });
+
   it('reports a newer formatVersion of a large song', () => {
     const text = JSON.stringify({ formatVersion: 2, content: largeSong });
     expect(parseText(text)).toEqual({ status: 'newerVersion' });

@@ -17,8 +17,9 @@ import { clipsSchema, createClipCheck, songSchema } from './songSchema';
 const CHUNK_CLIP_COUNT = 128;
 const CHUNK_TEXT_LENGTH = 32 * 1024;
 
-/** No string contains this, because its quotation marks would be escaped. */
-const CLIPS_OPENING = '"clips":[';
+const CLIPS_KEY = '"clips"';
+/** No string value contains this, because its quotation marks would be escaped. */
+const CLIPS_OPENING = `${CLIPS_KEY}:[`;
 
 /** The text between the brackets of the JSON array of `clips`. */
 export function* serializeClips(clips: readonly Clip[]): Steps<string> {
@@ -46,7 +47,10 @@ function* parseSongInChunks(text: string): Steps<Song | null> {
   const endIndex = text.indexOf('}]', startIndex) + 1;
   if (openingIndex === -1 || endIndex === 0) return null;
 
-  const document = parseDocument(text.slice(0, startIndex) + text.slice(endIndex), songSchema);
+  const outerText = text.slice(0, startIndex) + text.slice(endIndex);
+  // With a second such key, the array that was cut out may not be the song's.
+  if (outerText.indexOf(CLIPS_KEY) !== outerText.lastIndexOf(CLIPS_KEY)) return null;
+  const document = parseDocument(outerText, songSchema);
   if (document.status !== 'valid' || document.content.clips.length > 0) return null;
   const song = document.content;
   const checkClip = createClipCheck(song);

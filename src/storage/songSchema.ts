@@ -72,9 +72,12 @@ export function createClipCheck({ tracks, audioFiles }: Song): (clip: Clip) => b
   const trackIds = createSet(tracks.map((track) => track.id));
   const audioFileIds = createSet(Object.keys(audioFiles));
   const clipIds = new Set<string>();
-  let clipCount = 0;
-  return ({ id, trackId, audioFileId }) =>
-    clipIds.add(id).size === ++clipCount && trackIds.has(trackId) && audioFileIds.has(audioFileId);
+  return ({ id, trackId, audioFileId }) => {
+    const previousIdCount = clipIds.size;
+    clipIds.add(id);
+    const isIdNew = clipIds.size > previousIdCount;
+    return isIdNew && trackIds.has(trackId) && audioFileIds.has(audioFileId);
+  };
 }
 
 function hasValidClips(song: Song): boolean {
