@@ -35,12 +35,12 @@ export function deinterleaveStereo(samples: Float32Array, block: PcmBlock): PcmB
 
 /** The largest magnitude from `startIndex` up to, but excluding, `endIndex`. */
 export function findPeak(samples: Float32Array, startIndex = 0, endIndex = samples.length): number {
-  let maximum = 0;
-  let minimum = 0;
+  // Squaring is exact for 32-bit samples, and quicker in the interpreter than `Math.abs`.
+  let maxSquare = 0;
   for (let index = startIndex; index < endIndex; index++) {
     const sample = samples[index];
-    if (sample > maximum) maximum = sample;
-    else if (sample < minimum) minimum = sample;
+    const square = sample * sample;
+    if (square > maxSquare) maxSquare = square;
   }
-  return Math.max(maximum, -minimum);
+  return Math.sqrt(maxSquare);
 }
