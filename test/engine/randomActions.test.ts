@@ -18,6 +18,7 @@ import { createRandom } from '../../dev/fake/createRandom';
 import { BLUETOOTH_ROUTE, SPEAKER_ROUTE, WIRED_ROUTE } from '../../dev/fake/fakeRoutes';
 import { createEditorRig, createStoreRig } from '../support/createStoreRig';
 import { getNoticeMessages } from '../support/musician';
+import { flushPersistence } from '../support/persistenceRig';
 
 const ACTION_COUNT = 1000;
 
@@ -123,7 +124,7 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10])(
     });
 
     // Loading validates the song against the storage schema.
-    rig.dispatch((_dispatch, _getState, { persistence }) => persistence.flush());
+    await flushPersistence(rig);
     const song = selectSongById(rig.getState(), songId);
     const relaunched = await createStoreRig({ documentFiles: services.documentFiles });
     expect(selectSongById(relaunched.getState(), songId)).toEqual(song);

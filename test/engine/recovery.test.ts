@@ -4,6 +4,7 @@ import { tapRecord } from '@/store/transport/recordingThunks';
 
 import { createEditorRig, createStoreRig, flushPromises } from '../support/createStoreRig';
 import { describeClips, getNoticeMessages, readClipFile, recordFor } from '../support/musician';
+import { flushPersistence } from '../support/persistenceRig';
 import { createTone, measureMaxDifference } from '../support/signals';
 
 const SCENARIOS = {
@@ -39,7 +40,7 @@ async function crashWhileRecording(name) {
   await rig.advance(100);
   await startRecording(rig);
   await rig.advance(3100);
-  rig.dispatch((_dispatch, _getState, { persistence }) => persistence.flush());
+  await flushPersistence(rig);
   return { rig, songId: rig.getSong().id, documentFiles: rig.services.documentFiles.clone() };
 }
 
@@ -111,7 +112,7 @@ test('a failed recovery keeps its audio and succeeds at the next launch', async 
 test('a first loop that sets the tempo is recovered before an overdub that is listed first', async () => {
   const rig = await createEditorRig({ settings: { tempoFromFirstLoop: true } });
   const files = rig.services.documentFiles;
-  rig.dispatch((_dispatch, _getState, { persistence }) => persistence.flush());
+  await flushPersistence(rig);
   files.onMutation = ({ path }) => {
     if (path.startsWith('songs/')) throw new Error('No space left');
   };
@@ -125,7 +126,7 @@ test('a first loop that sets the tempo is recovered before an overdub that is li
   documentFiles.list = (path) => listInOrder(path).reverse();
   const relaunched = await relaunch(documentFiles, rig.getSong().id);
   files.onMutation = () => {};
-  rig.dispatch((_dispatch, _getState, { persistence }) => persistence.flush());
+  await flushPersistence(rig);
   const { clips, baseTempoBpm, loopEndBeat } = rig.getSong();
   expect(relaunched.getSong()).toMatchObject({ clips, baseTempoBpm, loopEndBeat });
 });
