@@ -5,7 +5,7 @@ import type { ViewPosition } from './viewRange';
 /** Points drawn beyond each side of the view. */
 const OVERSCAN = 192;
 /** Points drawn in the direction of a scroll, so that few of its frames need a render. */
-const LEADING_OVERSCAN = 576;
+const LEADING_OVERSCAN = 768;
 /** A render starts while this many drawn points are left, so that it ends before they run out. */
 const MIN_OVERSCAN = 128;
 const MAX_STRETCH_FACTOR = 2.5;
