@@ -55,7 +55,6 @@ export function Lanes({ song, viewport, range, loop }: LanesProps): ReactElement
               song={song}
               clips={drawnClips}
               selectedIds={selectedIds}
-              clipDrag={clipDrag}
               range={range}
               viewport={viewport}
             />

@@ -1,34 +1,38 @@
 import { memo, type ReactElement, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import { View } from 'react-native';
 
 import type { Song } from '@/song/model';
 import { getBeatsPerBar } from '@/song/timing';
 import { useAppDispatch } from '@/store/hooks';
+import { applyAlpha } from '@/theme/colors';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { RADIUS } from '@/theme/tokens';
 
 import { describeClip } from '../descriptions';
 import type { LayeredClip } from '../geometry/clipBoxes';
-import type { ClipDrag } from '../geometry/dragPreviews';
+import { getClipFrame } from '../geometry/clipFrame';
 import type { DrawnRange } from '../geometry/drawnRange';
 import type { Viewport } from '../viewport/viewport';
 import { runClipAction } from './clipAccessibility';
 import { getClipProps } from './clipProps';
-import { ClipView, DRAGGED_OPACITY } from './ClipView';
+import { ClipView } from './ClipView';
 import { LaneWaveform } from './LaneWaveform';
-import { useDraggedPart } from './useDraggedPart';
 
 interface ClipLayerProps {
   song: Song;
   clips: readonly LayeredClip[];
   selectedIds: ReadonlySet<string>;
-  clipDrag: SharedValue<ClipDrag | null>;
   range: DrawnRange;
   viewport: Viewport;
 }
 
+/**
+ * The clips at their positions in the song. A selected clip is dimmed and `SelectionLayer` covers it,
+ * so a drag leaves a faint copy behind without a render.
+ */
 export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactElement {
   const { song, clips, selectedIds, range, viewport } = props;
-  const isDraggingSelection = useDraggedPart(props.clipDrag) !== null;
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const handleAction = useCallback(
     (clipId: string, actionName: string) => dispatch(runClipAction(clipId, actionName)),
@@ -36,19 +40,15 @@ export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactEl
   );
   const beatsPerBar = getBeatsPerBar(song.timeSignature);
 
-  const isDragged = ({ clip }: LayeredClip): boolean =>
-    isDraggingSelection && selectedIds.has(clip.id);
-  const renderWaveforms = (shownClips: LayeredClip[]): ReactElement[] =>
-    song.tracks.map((track) => (
-      <LaneWaveform
-        key={track.id}
-        song={song}
-        track={track}
-        clips={shownClips.filter((layered) => layered.laneIndex === track.index)}
-        range={range}
-        laneHeight={viewport.laneHeight}
-      />
-    ));
+  const renderScrim = (layered: LayeredClip): ReactElement => {
+    const { left, top, width, height } = getClipFrame(
+      layered,
+      layered.layerIndex,
+      range,
+      viewport.laneHeight,
+    );
+    return <View key={layered.clip.id} style={[styles.scrim, { left, top, width, height }]} />;
+  };
 
   return (
     <>
@@ -59,18 +59,29 @@ export const ClipLayer = memo(function ClipLayer(props: ClipLayerProps): ReactEl
           accessibleName={describeClip(song.tracks[layered.laneIndex].name, layered, beatsPerBar)}
           exposedEndX={Math.min(layered.exposedEndBeat, range.endBeat) * range.pointsPerBeat}
           isSelected={selectedIds.has(layered.clip.id)}
-          isDragged={isDragged(layered)}
           onAction={handleAction}
         />
       ))}
-      {renderWaveforms(clips.filter((layered) => !isDragged(layered)))}
-      {isDraggingSelection && (
-        <View style={styles.dragged}>{renderWaveforms(clips.filter(isDragged))}</View>
-      )}
+      {song.tracks.map((track) => (
+        <LaneWaveform
+          key={track.id}
+          song={song}
+          track={track}
+          clips={clips.filter((layered) => layered.laneIndex === track.index)}
+          range={range}
+          laneHeight={viewport.laneHeight}
+        />
+      ))}
+      {clips.filter(({ clip }) => selectedIds.has(clip.id)).map(renderScrim)}
     </>
   );
 });
 
-const styles = StyleSheet.create({
-  dragged: { ...StyleSheet.absoluteFill, opacity: DRAGGED_OPACITY, pointerEvents: 'none' },
-});
+const useStyles = createThemedStyles((colors) => ({
+  scrim: {
+    position: 'absolute',
+    borderRadius: RADIUS.clip,
+    backgroundColor: applyAlpha(colors.lanes, 0.65),
+    pointerEvents: 'none',
+  },
+}));

@@ -12,15 +12,11 @@ import type { ClipProps } from './clipProps';
 import { ClipTitle } from './ClipTitle';
 import { usePeaks } from './usePeaks';
 
-export const DRAGGED_OPACITY = 0.35;
-
 interface ClipViewProps extends ClipProps {
   accessibleName: string;
   /** The title ends here, because an upper layer would cut it in half. */
   exposedEndX: number;
   isSelected: boolean;
-  /** A dragged clip stays behind as a faint copy until the drag is released. */
-  isDragged: boolean;
   onAction: (clipId: string, actionName: string) => void;
 }
 
@@ -51,7 +47,6 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
         layerIndex > 0
           ? { backgroundColor: clipColors.opaqueBody, outlineColor: clipColors.stroke }
           : { backgroundColor: clipColors.body, outlineColor: clipColors.edge },
-        props.isDragged && styles.dragged,
       ]}
     >
       {isMissing && (
@@ -80,7 +75,6 @@ const styles = StyleSheet.create({
     outlineWidth: 1,
     outlineOffset: -1,
   },
-  dragged: { opacity: DRAGGED_OPACITY },
   missing: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

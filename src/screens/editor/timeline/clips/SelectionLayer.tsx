@@ -19,7 +19,7 @@ import { useDrawnRange } from '../viewport/useDrawnRange';
 import type { Viewport } from '../viewport/viewport';
 import { getClipProps } from './clipProps';
 import { SelectedClipView } from './SelectedClipView';
-import { useDraggedPart } from './useDraggedPart';
+import { useTrimmedEdge } from './useTrimmedEdge';
 
 interface SelectionLayerProps {
   song: Song;
@@ -41,7 +41,7 @@ export const SelectionLayer = memo(function SelectionLayer(
   props: SelectionLayerProps,
 ): ReactElement | null {
   const { song, clips, selectedIds, clipDrag, viewport } = props;
-  const draggedPart = useDraggedPart(clipDrag);
+  const trimmedEdge = useTrimmedEdge(clipDrag);
   const { laneHeight, pointsPerBeat } = viewport;
   const range = useDrawnRange(viewport, props.initialRange, clipDrag);
   const drawnPointsPerBeat = range.pointsPerBeat;
@@ -64,7 +64,7 @@ export const SelectionLayer = memo(function SelectionLayer(
 
   /** The width of the audio that a drag of `edge` can uncover, within the drawn range. */
   const getExtraWidth = (layered: LayeredClip, edge: 'start' | 'end'): number => {
-    if (draggedPart !== edge) return 0;
+    if (trimmedEdge !== edge) return 0;
     const limits = getTrimLimits(song, [layered.clip], edge);
     const extraBeats =
       edge === 'start'
