@@ -13,7 +13,8 @@ export const MAX_GROUP_SIZE = 8;
 
 /**
  * Writes the sum of 1 to `MAX_GROUP_SIZE` sources to every `stride`-th element of `output`. For an
- * integer output it is rounded and clipped. Returns the largest magnitude that was clipped, or 0.
+ * integer output it is rounded and clipped, and NaN becomes 0. Returns the largest magnitude that
+ * was clipped, or 0.
  */
 export function mixGroup(output: MixOutput, stride: number, group: MixSource[]): number {
   // Where the loop reads more sources than the group has, the first stands in at gain 0.
@@ -49,9 +50,14 @@ export function mixGroup(output: MixOutput, stride: number, group: MixSource[]):
     }
 
     let sample = sum + roundingBias - roundingBias;
-    if (sample > 0x7fff || sample < -0x8000) {
-      clippedPeak = Math.max(clippedPeak, Math.abs(sample));
-      sample = sample > 0 ? 0x7fff : -0x8000;
+    // The negated range check also catches NaN, which would be packed as -0x8000.
+    if (!(sample <= 0x7fff && sample >= -0x8000)) {
+      if (Number.isNaN(sample)) {
+        sample = 0;
+      } else {
+        clippedPeak = Math.max(clippedPeak, Math.abs(sample));
+        sample = sample > 0 ? 0x7fff : -0x8000;
+      }
     }
     // Puts the sample in both halves of 32 bits, of which an Int16Array keeps the low one. The
     // offset, which the XOR removes, stops a negative low half from borrowing from the high one.

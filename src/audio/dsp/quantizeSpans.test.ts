@@ -27,6 +27,15 @@ test('the largest magnitude above full scale is reported after the gain', () => 
   expect(quantizeBlock([Float32Array.of(0.75, -1.5, 1)], 2).overloadPeak).toBe(3);
 });
 
+test.each([1, 2])('NaN becomes silence in a block of %i channels', (channelCount) => {
+  const block = Array.from({ length: channelCount }, () => createSource([1, NaN, -1]).samples);
+  expect([...quantizeBlock(block, 1).samples]).toEqual([1, 1, 0, 0, -1, -1]);
+});
+
+test('NaN does not hide an overload', () => {
+  expect(quantizeBlock([Float32Array.of(2, NaN)], 1).overloadPeak).toBe(2);
+});
+
 test('every 16-bit value of a mono block reaches both channels', () => {
   const values = Array.from({ length: 65_536 }, (_, index) => index - 32_768);
   const { samples } = quantizeBlock([createSource(values).samples], 1);
