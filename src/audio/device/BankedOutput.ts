@@ -34,7 +34,7 @@ export class BankedOutput implements AudioOutput {
     this.output.setBusGain(this.getDeviceIndex(busIndex), gain);
   }
 
-  /** The started queues keep their gains for good, so the caller must replace all of them. */
+  /** The started queues stay on the previous bank, so the caller must replace all of them. */
   switchBank(): void {
     this.bankOffset = this.bankOffset === 0 ? CUE_BUS_INDEX + 1 : 0;
   }

@@ -18,7 +18,7 @@ const MAX_COMMAND_DELAY_FRAME_COUNT = convertMillisecondsToFrames(15);
 /** Keeps a slider drag below the device's limit of pending parameter changes. */
 const MIN_RATE_INTERVAL_FRAME_COUNT = convertMillisecondsToFrames(30);
 
-function findUnfedSources(sources: QueueSource[], feeds: QueueFeed[]): QueueSource[] {
+function findSourcesWithoutFeed(sources: QueueSource[], feeds: QueueFeed[]): QueueSource[] {
   return sources.filter((source) => !feeds.some((feed) => feed.source === source));
 }
 
@@ -69,7 +69,7 @@ export class Player {
 
   /** Leaves a large change that is not urgent to the next device event. The old queues play on. */
   pumpAfterCommand(): void {
-    const newSources = findUnfedSources(this.sources, this.feeds);
+    const newSources = findSourcesWithoutFeed(this.sources, this.feeds);
     if (this.hasUrgentChange || newSources.length <= MAX_COMMAND_QUEUE_COUNT) this.pump();
   }
 
@@ -117,7 +117,7 @@ export class Player {
       this.sources.includes(feed.source) && !this.staleFeeds.has(feed);
     const keptFeeds = this.feeds.filter(isCurrent);
     const oldFeeds = this.feeds.filter((feed) => !isCurrent(feed));
-    const newSources = findUnfedSources(this.sources, keptFeeds);
+    const newSources = findSourcesWithoutFeed(this.sources, keptFeeds);
     if (oldFeeds.length === 0 && newSources.length === 0) return;
 
     const { frame, newFeeds } = this.prepareFeeds(newSources);

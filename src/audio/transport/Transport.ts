@@ -114,9 +114,9 @@ export class Transport {
     this.recorderSet.add(recorder, context.streams.output.getCurrentFrame());
   }
 
-  /** True while `pump` would do nothing. */
-  isAtRest(): boolean {
-    return this.state.mode === 'idle' && this.recorderSet.recorders.length === 0;
+  /** False while `pump` would do nothing. */
+  hasPendingWork(): boolean {
+    return this.state.mode !== 'idle' || this.recorderSet.recorders.length > 0;
   }
 
   /** Runs at every device event. Returns the reason if a recording had to be ended. */

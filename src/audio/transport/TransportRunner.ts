@@ -153,7 +153,7 @@ export class TransportRunner {
     const result = this.calibration?.pump();
     if (result) this.endCalibration(result);
     // The input delivers about 100 blocks a second, also while there is nothing to do.
-    if (this.transport.isAtRest()) return;
+    if (!this.transport.hasPendingWork()) return;
     const context = this.getContext();
     const fault = context && this.transport.pump(context);
     if (fault) this.options.emit({ type: 'recordingStopped', reason: fault });

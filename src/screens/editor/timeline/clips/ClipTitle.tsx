@@ -40,7 +40,7 @@ export function TitleText({ title, color, width }: TitleTextProps): ReactElement
 function StickyTitle(props: ClipTitleProps): ReactElement {
   const { left, width, pointsPerBeat } = props;
   const { scrollBeat, isZooming } = props.viewport;
-  // A zoom would move every title on every frame, so they rest at the starts of their clips.
+  // A zoom would move every title on every frame, so the offset is 0 while `isZooming`.
   const offset = useDerivedValue(() =>
     isZooming.get()
       ? 0
