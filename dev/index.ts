@@ -7,6 +7,7 @@ import { createApp } from '@/createApp';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { getFrameName, showDeviceFrame } from './page/deviceFrame';
 import { forwardTimelineWheel } from './page/forwardTimelineWheel';
+import { ignoreRetargetedClicks } from './page/ignoreRetargetedClicks';
 import { simulateDisplay } from './page/simulateDisplay';
 import { supportSheetTextInputs } from './page/supportSheetTextInputs';
 import { parsePreviewOptions, type PreviewOptions } from './previewOptions';
@@ -15,6 +16,7 @@ async function startApp(options: PreviewOptions): Promise<void> {
   supportSheetTextInputs();
   simulateDisplay(options);
   forwardTimelineWheel();
+  ignoreRetargetedClicks();
   const services = await createBrowserServices(options);
   // bench/suites/screens.ts times the opening of the Song List from this mark.
   performance.mark('app-start');

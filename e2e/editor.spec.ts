@@ -67,6 +67,21 @@ test('Record starts at touch-down, once, wherever the touch ends', async ({ page
   await expect(getButton(page, 'Finish recording')).toBeVisible();
 });
 
+test('the touch that opens a sheet from Record presses nothing in that sheet', async ({ page }) => {
+  await openEditor(page, 'full');
+  const box = await getButton(page, 'Record').boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sheet = page.getByRole('dialog', { name: 'All 8 tracks hold audio' });
+
+  const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  await sheet.waitFor();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await sheet.getByRole('button', { name: 'Merge Tracks' }).tap();
+  await expect(page.getByRole('dialog', { name: 'Merge Tracks' })).toBeVisible();
+});
+
 test('a tap on Record moves no control and keeps the headphone reminder', async ({ page }) => {
   await openEditor(page, 'empty', 'route=speaker');
   await expect(page.getByText('Headphones advised')).toBeVisible();
