@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { createWavFixture } from '../test/support/createWavFixture';
 import { chooseMenuItem, getButton, openEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
+import { getCenter } from './timelineDriver';
 
 /** The demo song is 16 beats long at 96 BPM. */
 const DEMO_SONG_DURATION_SEC = 10;
@@ -69,11 +70,10 @@ test('Record starts at touch-down, once, wherever the touch ends', async ({ page
 
 test('the touch that opens a sheet from Record presses nothing in that sheet', async ({ page }) => {
   await openEditor(page, 'full');
-  const box = await getButton(page, 'Record').boundingBox();
+  const touchPoints = [await getCenter(getButton(page, 'Record'))];
   const session = await page.context().newCDPSession(page);
   const sheet = page.getByRole('dialog', { name: 'All 8 tracks hold audio' });
 
-  const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
   await sheet.waitFor();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
